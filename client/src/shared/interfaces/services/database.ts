@@ -1,0 +1,12 @@
+export type SqlValue = string | number | null;
+
+export interface SqlConnection {
+  /** Runs one or more statements that take no parameters. */
+  execute(sql: string): Promise<void>;
+  run(sql: string, parameters: SqlValue[]): Promise<void>;
+  query<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
+}
+
+export interface DatabaseService {
+  openConnection(): Promise<SqlConnection>;
+}
