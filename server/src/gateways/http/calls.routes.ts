@@ -41,7 +41,7 @@ export const callsRoutes: FastifyPluginAsyncZod<CallsRoutesOptions> = async (
     return calls.getCatalog();
   });
 
-  server.get(getAudioPath(":id"), { schema: audioSchema }, (request, reply) => {
+  server.get(getAudioPath(":id"), { schema: audioSchema }, async (request, reply) => {
     const fileName = calls.findClipFileName(request.params.id);
     return fileName ? reply.sendFile(fileName) : sendError(reply, 404, "id is not in the catalog");
   });

@@ -17,17 +17,17 @@ export function sendError(reply: FastifyReply, statusCode: number, message: stri
 
 /** Logs the route pattern, never the request URL or the client address. */
 export function handleError(
-  error: FastifyError,
+  error: FastifyError & { headers?: Record<string, string> },
   request: FastifyRequest,
   reply: FastifyReply,
 ): FastifyReply {
   const route = request.routeOptions.url;
-  const { statusCode = 500, message, stack } = error;
+  const { statusCode = 500, headers = {}, message, stack } = error;
   if (error instanceof ForecastSourceError) {
     request.log.warn({ route }, message);
     return sendError(reply, error instanceof ForecastTimeoutError ? 504 : 502, message);
   }
-  if (statusCode < 500) return sendError(reply, statusCode, message);
+  if (statusCode < 500) return sendError(reply.headers(headers), statusCode, message);
 
   request.log.error({ route, stack }, "Unhandled error");
   return sendError(reply, 500, "The server failed to handle the request");
