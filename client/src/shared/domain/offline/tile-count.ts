@@ -52,3 +52,12 @@ export function expandToZoomBands(range: ZoomRange, bands: readonly ZoomRange[])
     maxZoom: findBand(range.maxZoom)?.maxZoom ?? range.maxZoom,
   };
 }
+
+/** Mapbox's iOS module crashes on a range whose `minZoom` exceeds its `maxZoom`. */
+export function assertValidZoomRange({ minZoom, maxZoom }: ZoomRange): void {
+  if (MIN_AREA_ZOOM <= minZoom && minZoom <= maxZoom && maxZoom <= MAX_AREA_ZOOM) return;
+  throw new RangeError(
+    `Expected ${MIN_AREA_ZOOM} <= minZoom <= maxZoom <= ${MAX_AREA_ZOOM}, ` +
+      `received minZoom ${minZoom} and maxZoom ${maxZoom}`,
+  );
+}
