@@ -1,4 +1,15 @@
-const ES_MODULE_PACKAGES = ["d3-[a-z]+", "@tmcw", "lucide-react-native", "nativewind"];
+const ES_MODULE_PACKAGES = [
+  "d3-[a-z]+",
+  "pitchy",
+  "internmap",
+  "tinyqueue",
+  "pbf",
+  "@maplibre",
+  "@mapbox",
+  "@exodus",
+  "lucide-react-native",
+  "nativewind",
+];
 const REACT_NATIVE_PACKAGES = [
   "(jest-)?react-native",
   "@react-native",
