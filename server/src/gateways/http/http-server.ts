@@ -36,6 +36,12 @@ async function registerPlugins(server: FastifyInstance, config: Config): Promise
   await server.register(fastifyRateLimit, {
     max: config.rateLimitPerMinute,
     timeWindow: MINUTE_MS,
+    // Only a 429 carries these headers: no client reads them on other responses.
+    addHeadersOnExceeding: {
+      "x-ratelimit-limit": false,
+      "x-ratelimit-remaining": false,
+      "x-ratelimit-reset": false,
+    },
   });
   await server.register(fastifySwagger, {
     openapi: { openapi: "3.1.0", info: { title: "Spoorlight API", version } },
@@ -51,6 +57,8 @@ export async function createHttpServer(
     logger: { level: config.logLevel },
     // Fastify's request log contains the client address and the URL with its coordinates.
     logController: new LogController({ disableRequestLogging: true }),
+    // No log line needs a request id, so requests share one logger.
+    childLoggerFactory: (logger) => logger,
     trustProxy: config.trustedProxies,
     requestTimeout: REQUEST_TIMEOUT_MS,
   });
