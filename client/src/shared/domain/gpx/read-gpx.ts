@@ -14,14 +14,17 @@ const MIN_MOVE_DISTANCE_M = 1;
 
 function getPointFields(element: XmlElement): PointFields {
   const description = getText(element, "desc");
-  const onxMatch = ONX_DESCRIPTION_PATTERN.exec(description);
+  const name = getText(element, "name");
+  const onxMatch = description.startsWith(`name=${name}`)
+    ? ONX_DESCRIPTION_PATTERN.exec(description)
+    : null;
   const [, onxNotes = "", onxProperties = ""] = onxMatch ?? [];
   return {
     lat: element.attributes.lat ?? "",
     lon: element.attributes.lon ?? "",
     altitude: getText(element, "ele"),
     time: getText(element, "time"),
-    name: getText(element, "name"),
+    name,
     descriptions: [onxMatch ? onxNotes : description, getText(element, "cmt")],
     symbols: [
       getText(element, "extensions", "icon"),
