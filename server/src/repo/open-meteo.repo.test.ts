@@ -90,6 +90,15 @@ describe("a valid forecast", () => {
     expect(body.hourly[CURRENT_HOUR_INDEX][field]).toBeNull();
   });
 
+  test("may have an undefined unit for a variable without values", async () => {
+    const { status } = await requestEditedForecast(({ hourly, hourly_units }) => {
+      hourly.wind_gusts_10m.fill(null);
+      hourly_units.wind_gusts_10m = "undefined";
+    });
+
+    expect(status).toBe(200);
+  });
+
   test("has a direction of 360 converted to 0", async () => {
     const { body } = await requestEditedForecast(({ current, hourly }) => {
       current.wind_direction_10m = 360;

@@ -64,7 +64,7 @@ describe("GET /calls/:id/audio", () => {
     expect(response.status).toBe(304);
   });
 
-  test.each(["elk-mew", "catalog.json", "elk-bugle.mp3", "__proto__", "%00"])(
+  test.each(["elk-mew", "catalog.json", "elk-bugle.mp3", "__proto__", "%00", "a".repeat(101)])(
     "returns 404 for the id %s",
     async (id) => {
       expect((await api.get(`/calls/${id}/audio`)).status).toBe(404);

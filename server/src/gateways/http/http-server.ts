@@ -1,3 +1,4 @@
+import { maxHeaderSize } from "node:http";
 import fastifyCors from "@fastify/cors";
 import fastifyRateLimit from "@fastify/rate-limit";
 import fastifySwagger from "@fastify/swagger";
@@ -61,6 +62,8 @@ export async function createHttpServer(
     childLoggerFactory: (logger) => logger,
     trustProxy: config.trustedProxies,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // An unknown call id of any length gets 404 from its route, instead of 414 from the router.
+    routerOptions: { maxParamLength: maxHeaderSize },
   });
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(compileMemoizedSerializer);

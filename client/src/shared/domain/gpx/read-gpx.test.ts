@@ -67,6 +67,11 @@ describe("the note of a GPX waypoint", () => {
     ],
     ["an onX block with empty notes", "<name>Oak</name><desc>name=Oak\nnotes=\nid=1</desc>", "Oak"],
     ["an onX block without notes", "<name>Oak</name><desc>name=Oak\nid=1\nicon=Rub</desc>", "Oak"],
+    [
+      "an onX block with an outdated name",
+      "<name>Elm</name><desc>name=Oak\nnotes=Buck\nid=1</desc>",
+      "Elm\nBuck",
+    ],
   ])("is composed from %s", (_description, content, expectedNote) => {
     expect(importWpt(content).note).toBe(expectedNote);
   });

@@ -14,17 +14,16 @@ const MIN_MOVE_DISTANCE_M = 1;
 
 function getPointFields(element: XmlElement): PointFields {
   const description = getText(element, "desc");
-  const name = getText(element, "name");
-  const onxMatch = description.startsWith(`name=${name}`)
-    ? ONX_DESCRIPTION_PATTERN.exec(description)
-    : null;
+  // In our own export, <desc> is the user's note even when it looks like an onX block.
+  const isOwnExport = findRecordElements(element, "waypoint").length > 0;
+  const onxMatch = isOwnExport ? null : ONX_DESCRIPTION_PATTERN.exec(description);
   const [, onxNotes = "", onxProperties = ""] = onxMatch ?? [];
   return {
     lat: element.attributes.lat ?? "",
     lon: element.attributes.lon ?? "",
     altitude: getText(element, "ele"),
     time: getText(element, "time"),
-    name,
+    name: getText(element, "name"),
     descriptions: [onxMatch ? onxNotes : description, getText(element, "cmt")],
     symbols: [
       getText(element, "extensions", "icon"),

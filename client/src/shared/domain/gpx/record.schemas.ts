@@ -7,10 +7,9 @@ import {
   type Trail,
 } from "@/shared/interfaces/trail";
 import { WAYPOINT_KINDS, type Waypoint } from "@/shared/interfaces/waypoint";
+import { MAX_WAIT_MINUTES } from "../recovery/wait";
 
 // Notes and names have no maximum here, because planImport truncates them.
-
-const MAX_WAIT_MINUTES = 30 * 24 * 60;
 
 const idSchema = z.string().regex(/^[\w-]{1,64}$/);
 const timestampSchema = z.iso
