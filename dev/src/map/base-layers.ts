@@ -33,7 +33,11 @@ function createLineLayer(
   };
 }
 
-function createLabelLayer(sourceLayer: string, color: string): SymbolLayerSpecification {
+function createLabelLayer(
+  sourceLayer: string,
+  color: string,
+  offsetEm: number,
+): SymbolLayerSpecification {
   return {
     id: `base-${sourceLayer}-labels`,
     type: "symbol",
@@ -46,6 +50,7 @@ function createLabelLayer(sourceLayer: string, color: string): SymbolLayerSpecif
       "text-field": ["get", "label"],
       "text-font": [fontFamilies.strong],
       "text-size": 13,
+      "text-offset": [0, offsetEm],
       "text-max-angle": 30,
       "text-padding": 20,
     },
@@ -92,8 +97,8 @@ function createRoadLayers(color: string): LayerSpecification[] {
     }),
     { ...casingLayer, id: "base-road-casings" },
     createLineLayer("roads", { "line-color": color, "line-width": scaleWithZoom(2.6, 4) }),
-    createLabelLayer("creeks", "#8CC4E8"),
-    createLabelLayer("roads", "#E6E1D3"),
+    createLabelLayer("creeks", "#8CC4E8", -1),
+    createLabelLayer("roads", "#CFCABC", -1),
   ];
 }
 
@@ -115,7 +120,7 @@ const contourLayers = [
     "line-opacity": 0.6,
     "line-width": scaleWithZoom(1.3, 1.3),
   }),
-  createLabelLayer("indexContours", "#CDB985"),
+  createLabelLayer("indexContours", "#BBA877", 0),
 ];
 
 /** The practice terrain's style layers, in drawing order from the bottom. */
@@ -129,7 +134,7 @@ export const BASE_LAYERS: Record<MapType, LayerSpecification[]> = {
   satellite: [imageLayer, ...createStreamLayers(0.6), ...createRoadLayers("#EDE4CF")],
   terrain: [
     imageLayer,
-    createWoodsLayer("#1B5630", 0.42),
+    createWoodsLayer("#174C2B", 0.45),
     ...contourLayers,
     ...createStreamLayers(1),
     ...createRoadLayers("#E4DAC1"),

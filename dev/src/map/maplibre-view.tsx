@@ -48,7 +48,10 @@ export function MapLibreView({ ref, ...props }: MapViewProps): ReactElement {
     // Browser tests read the MapLibre instance from the container.
     Object.assign(container, { map });
 
-    map.on("move", (event) => handleCameraChange(getCamera(map), Boolean(event.originalEvent)));
+    map.on("move", (event) => {
+      const isGesture = Boolean(event.originalEvent) || map.scrollZoom.isZooming();
+      handleCameraChange(getCamera(map), isGesture);
+    });
     watchLongPress(map, (position) => handleLongPress(position));
     map.once("style.load", async () => {
       await addImages(map, images).catch((error: unknown) => {

@@ -1,6 +1,5 @@
 import TinyQueue from "tinyqueue";
 import {
-  createNoiseGrid,
   getCellIndex,
   LANDSCAPE_SIZE_M,
   listCells,
@@ -8,12 +7,13 @@ import {
   type Point,
   type Random,
 } from "./grid";
+import { createNoiseGrid } from "./noise";
 import { getWrappedDistanceM } from "./polyline";
 
 const LATTICE_SIZE = 100;
 const NODE_SPACING_M = LANDSCAPE_SIZE_M / LATTICE_SIZE;
-const EROSION_PASS_COUNT = 12;
-const RIVER_ELEVATION_M = 202;
+const EROSION_PASS_COUNT = 6;
+const RIVER_ELEVATION_M = 200;
 /** The gradient of a channel that drains one node. It falls as the catchment grows. */
 const HEADWATER_GRADIENT = 0.2;
 
@@ -55,9 +55,10 @@ function createLattice(random: Random): DrainageNode[] {
 
 function selectRiverNodes(nodes: DrainageNode[], random: Random): DrainageNode[] {
   const phase = random() * 2 * Math.PI;
+  const meanRow = random() * LATTICE_SIZE;
   return Array.from({ length: LATTICE_SIZE }, (_, column) => {
     const angle = (2 * Math.PI * column) / LATTICE_SIZE;
-    const row = Math.round(7 * Math.sin(angle + phase) + 2.2 * Math.sin(4 * angle));
+    const row = Math.round(meanRow + 7 * Math.sin(angle + phase) + 2.2 * Math.sin(4 * angle));
     return nodes[getCellIndex(LATTICE_SIZE, column, row)]!;
   });
 }

@@ -6,7 +6,7 @@ import type { Landscape } from "./landscape";
 import { createLineLayers, LINE_TYPE, POLYGON_TYPE, TILE_UNITS } from "./line-layers";
 import { padExtent, resampleGrid } from "./resample";
 
-const ISOLINE_RESOLUTION = 96;
+const ISOLINE_RESOLUTION = 80;
 // An isoline closes along the edge of its samples. The padding keeps that edge outside the tile.
 const ISOLINE_PADDING = 3;
 const CONTOURS_PER_INDEX_CONTOUR = 5;

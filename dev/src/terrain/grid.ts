@@ -1,5 +1,3 @@
-import { createNoise4D } from "simplex-noise";
-
 /** The landscape covers one tile at this zoom and repeats in both directions. */
 export const LANDSCAPE_ZOOM = 11;
 /** The side of that tile at latitude 44°. */
@@ -29,7 +27,7 @@ export const NEIGHBOR_OFFSETS = [-1, 0, 1]
   .filter(([x, y]) => x !== 0 || y !== 0);
 
 export function wrapValue(value: number, period: number): number {
-  return ((value % period) + period) % period;
+  return value >= 0 && value < period ? value : ((value % period) + period) % period;
 }
 
 export function getCellIndex(size: number, column: number, row: number): number {
@@ -58,46 +56,28 @@ export function createGrid(size: number, getValue: (column: number, row: number)
   return { size, values };
 }
 
-/** Fractal noise in about [-1, 1]. It is sampled on a torus, so it wraps with no seam. */
-export function createNoiseGrid(size: number, wavelengthsM: number[], random: Random): Grid {
-  const getNoise = createNoise4D(random);
-  const angles = Array.from({ length: size }, (_, index) => (2 * Math.PI * index) / size);
-  const cosines = angles.map(Math.cos);
-  const sines = angles.map(Math.sin);
-  const radii = wavelengthsM.map((wavelengthM) => LANDSCAPE_SIZE_M / (2 * Math.PI * wavelengthM));
-
-  return createGrid(size, (column, row) => {
-    let total = 0;
-    let amplitude = 1;
-    for (const radius of radii) {
-      const noise = getNoise(
-        radius * cosines[column]!,
-        radius * sines[column]!,
-        radius * cosines[row]!,
-        radius * sines[row]!,
-      );
-      total += amplitude * noise;
-      amplitude /= 2;
-    }
-    return total;
-  });
+export function mapGrid(grid: Grid, getValue: (value: number, index: number) => number): Grid {
+  return { size: grid.size, values: grid.values.map(getValue) };
 }
 
 export function blurGrid(grid: Grid): Grid {
-  const blurAlong = (source: Grid, [x, y]: Point): Grid =>
-    createGrid(source.size, (column, row) => {
-      const before = getCellValue(source, column - x, row - y);
-      const after = getCellValue(source, column + x, row + y);
-      return (before + getCellValue(source, column, row) + after) / 3;
-    });
-  return blurAlong(blurAlong(grid, [1, 0]), [0, 1]);
+  return createGrid(grid.size, (column, row) => {
+    const rowTotal = getCellValue(grid, column - 1, row) + getCellValue(grid, column + 1, row);
+    const columnTotal = getCellValue(grid, column, row - 1) + getCellValue(grid, column, row + 1);
+    return (getCellValue(grid, column, row) + rowTotal + columnTotal) / 5;
+  });
 }
 
-/** The change in value per metre, eastward and southward. */
-export function getGradient(grid: Grid, column: number, row: number): Point {
+/** Derives a grid from the change of `grid` per metre, eastward and southward. */
+export function mapGradient(
+  grid: Grid,
+  getValue: (eastward: number, southward: number) => number,
+): Grid {
   const spanM = (2 * LANDSCAPE_SIZE_M) / grid.size;
-  return [
-    (getCellValue(grid, column + 1, row) - getCellValue(grid, column - 1, row)) / spanM,
-    (getCellValue(grid, column, row + 1) - getCellValue(grid, column, row - 1)) / spanM,
-  ];
+  return createGrid(grid.size, (column, row) =>
+    getValue(
+      (getCellValue(grid, column + 1, row) - getCellValue(grid, column - 1, row)) / spanM,
+      (getCellValue(grid, column, row + 1) - getCellValue(grid, column, row - 1)) / spanM,
+    ),
+  );
 }

@@ -2,15 +2,17 @@ import sharp from "sharp";
 import type { MapType } from "@/shared/interfaces/services/map";
 import type { Extent } from "./grid";
 import type { Landscape } from "./landscape";
+import { paintFields } from "./paint-fields";
+import { paintTrees } from "./paint-trees";
 import { resampleGrid } from "./resample";
 import { blendPixel, type Color, createImage, type RgbImage } from "./rgb-image";
-import { paintSatelliteImage } from "./satellite-image";
 
 const RELIEF_RESOLUTION = 128;
+const SATELLITE_RESOLUTION = 512;
 
 const RELIEF_STYLES = {
-  standard: { color: [27, 30, 31] as Color, contrast: 0.75 },
-  terrain: { color: [52, 52, 42] as Color, contrast: 0.95 },
+  standard: { color: [27, 30, 31] as Color, contrast: 1.1 },
+  terrain: { color: [52, 52, 42] as Color, contrast: 0.8 },
 };
 
 function paintReliefImage(
@@ -22,6 +24,13 @@ function paintReliefImage(
   resampleGrid(landscape.hillshade, extent, image.size).forEach((hillshade, index) => {
     blendPixel(image, index, color, 1 + hillshade * contrast, 1);
   });
+  return image;
+}
+
+function paintSatelliteImage(landscape: Landscape, extent: Extent): RgbImage {
+  const image = createImage(SATELLITE_RESOLUTION);
+  paintFields(image, landscape, extent);
+  paintTrees(image, landscape, extent);
   return image;
 }
 

@@ -29,7 +29,7 @@ const LINE_LAYERS: { name: keyof Landscape["lines"]; minZoom: number; nameSuffix
   { name: "rivers", minZoom: 0 },
   { name: "creeks", minZoom: 0, nameSuffix: "Creek" },
   { name: "intermittentStreams", minZoom: 13 },
-  { name: "roads", minZoom: 0, nameSuffix: "Valley Rd" },
+  { name: "roads", minZoom: 0, nameSuffix: "Hollow Rd" },
   { name: "tracks", minZoom: 13 },
 ];
 

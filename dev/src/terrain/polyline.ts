@@ -4,14 +4,13 @@ export function interpolatePoint(start: Point, end: Point, fraction: number): Po
   return [start[0] + (end[0] - start[0]) * fraction, start[1] + (end[1] - start[1]) * fraction];
 }
 
+function unwrapCoordinate(coordinateM: number, referenceM: number): number {
+  return coordinateM - LANDSCAPE_SIZE_M * Math.round((coordinateM - referenceM) / LANDSCAPE_SIZE_M);
+}
+
 /** The repetition of `point` that lies nearest to `reference`. */
 export function unwrapPoint(point: Point, reference: Point): Point {
-  const halfSizeM = LANDSCAPE_SIZE_M / 2;
-  const unwrapAxis = (axis: 0 | 1): number =>
-    reference[axis] +
-    wrapValue(point[axis] - reference[axis] + halfSizeM, LANDSCAPE_SIZE_M) -
-    halfSizeM;
-  return [unwrapAxis(0), unwrapAxis(1)];
+  return [unwrapCoordinate(point[0], reference[0]), unwrapCoordinate(point[1], reference[1])];
 }
 
 export function getWrappedDistanceM(start: Point, end: Point): number {

@@ -2,8 +2,8 @@ import type { Drainage, DrainageNode } from "./drainage";
 import type { Point, Random } from "./grid";
 import { findNearestVertex, interpolatePoint, smoothPolyline, unwrapPolyline } from "./polyline";
 
-export const MIN_STREAM_CATCHMENT = 9;
-export const MIN_CREEK_CATCHMENT = 55;
+const MIN_STREAM_CATCHMENT = 9;
+const MIN_CREEK_CATCHMENT = 55;
 
 export interface Streams {
   rivers: Point[][];
@@ -48,7 +48,7 @@ export function traceStreams({ nodes, riverNodes }: Drainage, random: Random): S
     const confluence = findNearestVertex(channelsByNode.get(receiver)!, receiver.point);
     const channelNodes = collectUpstreamNodes(mouth);
     const nodePoints = [...channelNodes.map((node) => node.point), confluence];
-    const channel = createChannel(nodePoints, isCreek(mouth) ? 15 : 6, random);
+    const channel = createChannel(nodePoints, isCreek(mouth) ? 22 : 9, random);
     for (const node of channelNodes) channelsByNode.set(node, channel);
     streams[isCreek(mouth) ? "creeks" : "intermittentStreams"].push(channel);
   }
