@@ -13,6 +13,7 @@ export async function decodeAudio(fileContent: Uint8Array): Promise<MonoAudio> {
 
   const samples = new Float32Array(sampleCount);
   for (const channel of channelData) mixInto(samples, channel, 1 / channelData.length);
+  if (!samples.every(Number.isFinite)) throw new Error("Non-finite audio samples");
   return { samples, sampleRate };
 }
 

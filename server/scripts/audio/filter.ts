@@ -1,5 +1,8 @@
 import type { MonoAudio } from "./signal";
 
+// Reading a global for every sample is slow in Jest's sandbox.
+const { PI, tan } = Math;
+
 interface FilterOptions {
   getFrequencyHz: (sampleIndex: number) => number;
   q: number;
@@ -19,7 +22,7 @@ export function applyFilter(
   let bandState = 0;
   let lowState = 0;
   const filtered = samples.map((sample, index) => {
-    const integratorGain = Math.tan((Math.PI * getFrequencyHz(index)) / sampleRate);
+    const integratorGain = tan((PI * getFrequencyHz(index)) / sampleRate);
     const feedback = 1 / q + integratorGain;
     const high = (sample - feedback * bandState - lowState) / (1 + integratorGain * feedback);
     const band = bandState + integratorGain * high;

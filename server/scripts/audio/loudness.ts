@@ -1,7 +1,8 @@
 import { applyFilter } from "./filter";
 import { applyGain, convertDbToGain, measurePeak, measureRms, type MonoAudio } from "./signal";
 
-export const TARGET_LUFS = -20;
+// The EBU R 128 level. At a higher one, sharp calls such as clucks would reach the peak limit.
+export const TARGET_LUFS = -23;
 const PEAK_LIMIT_DBFS = -2;
 
 // These constants are from ITU-R BS.1770.

@@ -63,6 +63,19 @@ async function createStagingDirectory(directory: string): Promise<string> {
   return stagingDirectory;
 }
 
+/** A clip that the catalog does not list may be an operator's only copy of a recording. */
+function assertNoUnlistedClip(
+  directory: string,
+  catalog: CallReference[],
+  call: CallReference,
+): void {
+  const fileName = getClipFileName(call);
+  const isListed = catalog.map(getClipFileName).includes(fileName);
+  if (!isListed && existsSync(path.join(directory, fileName))) {
+    throw new Error(`${fileName} exists but is not in the catalog. Move it out of ${directory}.`);
+  }
+}
+
 /**
  * Applies the updates that `createUpdates` derives from the current catalog, and returns their
  * entries. All files are staged before the first rename, so a failed write changes nothing.
@@ -77,6 +90,7 @@ export async function updateCatalog(
     const catalog = hasCatalog ? await readCallCatalog(directory) : [];
     const updates = await createUpdates(catalog);
     const updatedCalls = updates.map(({ call }) => call);
+    for (const call of updatedCalls) assertNoUnlistedClip(directory, catalog, call);
 
     const files = [
       ...updates.map(({ call, mp3 }) => ({ name: getClipFileName(call), content: mp3 })),

@@ -58,7 +58,6 @@ export const COYOTE_SCORES: Score[] = [
     source:
       "Recording: Rybkovich, 'Pack of coyotes howling', Wikimedia Commons, the loudest voice.",
     recorded: { pitchHz: 1350, noteSec: 0.38, intervalSec: 0.55 },
-    repeatStartsSec: [3.4],
     parts: [
       {
         voice: YIP,
@@ -83,16 +82,17 @@ export const COYOTE_SCORES: Score[] = [
         "Long howls with rising yips piled on top, so that two or three animals sound like a dozen. A family is claiming its ground. Heard after dark all year, and neighbours often reply.",
     },
     source: `${MOJAVE_RECORDING}.`,
-    recorded: { rmsFrequencyHz: 1400 },
+    recorded: { rmsFrequencyHz: 1580 },
     estimated: { phraseSec: 7.5 },
     parts: [
       {
         voice: HOWL,
         notes: [
           [0, 1.8],
-          [1.5, 1.4, 0.6, 1.4],
+          [1.2, 1.6, 0.9, 1.5],
           [2.3, 2, 0.8, 0.95],
-          [4.2, 1.1, 0.6, 1.3],
+          [3.2, 0.8, 0.8, 1.6],
+          [4.2, 1.7, 0.9, 1.4],
           [5.7, 1.8, 0.8],
         ],
       },
@@ -107,7 +107,7 @@ export const COYOTE_SCORES: Score[] = [
         }),
       },
       {
-        voice: { ...YIP, pitchHz: { 0: 560, 45: 850, 80: 1300, 100: 1150 } },
+        voice: { ...YIP, pitchHz: { 0: 640, 45: 980, 80: 1500, 100: 1300 } },
         notes: createNoteSeries({
           startSec: 1.9,
           count: 15,

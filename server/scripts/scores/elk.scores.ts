@@ -36,7 +36,7 @@ export const ELK_SCORES: Score[] = [
         "A low growl climbs in steps to a high whistle, holds for about two seconds and drops away. A bull is advertising to cows and warning rivals. Heard at dawn and dusk in the autumn rut.",
     },
     source: "Recording: National Park Service, nps.gov/subjects/sound/sounds-elk.htm, first bugle.",
-    recorded: { pitchHz: 1900, phraseSec: 2.9 },
+    recorded: { pitchHz: 1870, phraseSec: 2.9 },
     parts: [
       {
         voice: {
@@ -53,14 +53,14 @@ export const ELK_SCORES: Score[] = [
           },
           envelope: { 0: 0, 3: 0.3, 30: 0.4, 48: 0.75, 82: 0.6, 85: 1, 95: 0.8, 100: 0 },
           rolloffDb: 20,
-          rasp: { 0: 0.1, 26: 0.1, 32: 0.3, 80: 0.25, 84: 0.06, 100: 0.3 },
-          breath: 0.06,
+          rasp: { 0: 0.1, 26: 0.1, 32: 0.16, 80: 0.12, 84: 0.05, 100: 0.3 },
+          breath: 0.03,
           vibrato: { rateHz: 60, depth: { 0: 0, 27: 0, 35: 0.035, 81: 0.035, 84: 0, 100: 0 } },
           formants: [[1500, 2400, 0]],
         },
         notes: [[0.05, 2.9]],
       },
-      { voice: ROAR, notes: [[0, 3, 0.15]] },
+      { voice: ROAR, notes: [[0, 3, 0.2]] },
     ],
   },
   {
@@ -76,7 +76,6 @@ export const ELK_SCORES: Score[] = [
     source:
       "Andy Martin, field notes to 'Roosevelt Elk' on SoundCloud: short, loud grunts in series.",
     estimated: { rmsFrequencyHz: 1000, noteSec: 0.19, intervalSec: 0.33 },
-    repeatStartsSec: [3],
     parts: [
       {
         voice: {
@@ -182,7 +181,7 @@ export const ELK_SCORES: Score[] = [
     },
     source:
       "Recording: U.S. Fish and Wildlife Service, 'Elk Bellowing In Forest 2', SoundBible 246.",
-    recorded: { rmsFrequencyHz: 1700, phraseSec: 2.4 },
+    recorded: { rmsFrequencyHz: 1580, phraseSec: 2.4 },
     parts: [
       {
         voice: {
@@ -210,9 +209,9 @@ export const ELK_SCORES: Score[] = [
             96: 0.5,
             100: 0,
           },
-          rasp: { 0: 0.5, 5: 0.05, 21: 0.05, 25: 0.25, 55: 0.35, 84: 0.2, 89: 1, 100: 1 },
+          rasp: { 0: 0.5, 5: 0.05, 21: 0.05, 25: 0.13, 55: 0.22, 84: 0.12, 89: 1, 100: 1 },
           subharmonic: { 0: 0, 21: 0, 25: 0.45, 100: 0.55 },
-          breath: { 0: 0.3, 5: 0.06, 21: 0.06, 26: 0.3, 84: 0.3, 100: 0.8 },
+          breath: { 0: 0.3, 5: 0.06, 21: 0.06, 26: 0.18, 84: 0.22, 100: 0.8 },
           formants: [
             [760, 550, 0],
             [1800, 700, -3],

@@ -25,7 +25,7 @@ export const OTHER_SCORES: Score[] = [
         "Two phrases, the last note sliding down with a shake: who cooks for you, who cooks for you-all. Owls claim ground with it at dusk and dawn, and it makes roosted toms gobble.",
     },
     source: "Recording: Tom Cosburn, The British Library, W1CDR0000351 BD27.",
-    recorded: { pitchHz: 560, phraseSec: 2.9 },
+    recorded: { pitchHz: 547, phraseSec: 2.9 },
     parts: [
       {
         voice: BARRED_OWL_HOOT,
@@ -72,7 +72,7 @@ export const OTHER_SCORES: Score[] = [
         "Harsh, arched caws, about two a second, slowing towards the end. Crows use them to claim ground and rally others. Heard all day, and in spring a tom often gobbles back.",
     },
     source: "Recording: G. McGrane, 'American Crow', Wikimedia Commons.",
-    recorded: { pitchHz: 790, noteSec: 0.16, intervalSec: 0.46, phraseSec: 2.6 },
+    recorded: { rmsFrequencyHz: 1690, noteSec: 0.16, intervalSec: 0.46, phraseSec: 2.6 },
     parts: [
       {
         voice: {
@@ -146,7 +146,7 @@ export const OTHER_SCORES: Score[] = [
     },
     source:
       "Recording: National Park Service, Yellowstone Sound Library, 'Red Squirrel', shortened.",
-    recorded: { rmsFrequencyHz: 5500, noteSec: 0.022, intervalSec: 0.044 },
+    recorded: { rmsFrequencyHz: 5860, noteSec: 0.022, intervalSec: 0.044 },
     repeatStartsSec: [2.9],
     parts: [
       {
@@ -159,7 +159,7 @@ export const OTHER_SCORES: Score[] = [
             [990, 500, -2],
             [2970, 900, -1],
             [4740, 1200, -7],
-            [7280, 1400, 0],
+            [7280, 1400, 2],
           ],
         },
         notes: createNoteSeries({

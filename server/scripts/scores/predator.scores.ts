@@ -12,7 +12,7 @@ export const PREDATOR_SCORES: Score[] = [
         "A hoarse, sudden wow that trails off, repeated every two or three seconds. Foxes bark to find each other and to claim ground. Heard at night, most of all in winter.",
     },
     source: "Recording: National Park Service, Yellowstone Sound Library, 'Red Fox'.",
-    recorded: { rmsFrequencyHz: 1200, intervalSec: 1.87, phraseSec: 7.3 },
+    recorded: { rmsFrequencyHz: 1180, intervalSec: 1.87, phraseSec: 7.3 },
     parts: [
       {
         voice: {
@@ -90,7 +90,7 @@ export const PREDATOR_SCORES: Score[] = [
         "One smooth note that rises quickly, then sinks for about four seconds. Lower and steadier than a coyote, with no yips. Wolves howl to find the pack, mostly from dusk to dawn.",
     },
     source: "Recording: National Park Service, nps.gov/subjects/sound/sounds-wolf.htm, first howl.",
-    recorded: { pitchHz: 490, phraseSec: 4.2 },
+    recorded: { pitchHz: 480, phraseSec: 4.2 },
     parts: [
       {
         voice: {

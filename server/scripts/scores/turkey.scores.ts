@@ -42,7 +42,7 @@ const GOBBLE: Voice = {
   ],
 };
 
-const PURR_TIMING = { intervalSec: 0.036, durationSec: 0.024, irregularity: 0.3 };
+const PURR_TIMING = { intervalSec: 0.036, durationSec: 0.022, irregularity: 0.2 };
 
 export const TURKEY_SCORES: Score[] = [
   {
@@ -58,7 +58,6 @@ export const TURKEY_SCORES: Score[] = [
     source: `${HICKOFF_ARTICLE}: note count. wildturkeylab.com: yelps share the gobble's band.`,
     published: { noteCount: [3, 5], pitchHz: [700, 1275] },
     estimated: { noteSec: 0.18, intervalSec: 0.3 },
-    repeatStartsSec: [2.5],
     parts: [
       {
         voice: YELP,
@@ -147,7 +146,6 @@ export const TURKEY_SCORES: Score[] = [
     source: `${HICKOFF_ARTICLE}: note count.`,
     published: { noteCount: [4, 10] },
     estimated: { rmsFrequencyHz: 1900, noteSec: 0.05, intervalSec: 0.16 },
-    repeatStartsSec: [2.6],
     parts: [
       {
         voice: { ...CLUCK, pitchHz: { 0: 950, 20: 1500, 55: 1200, 100: 700 }, formantRatio: 1.2 },
@@ -176,7 +174,7 @@ export const TURKEY_SCORES: Score[] = [
         "An explosive rattle of about fifteen notes in one second, tumbling away at the end. A tom is calling hens to him. Heard in spring, above all from the roost at first light.",
     },
     source: "Recording: Jonathon Jongsma, xeno-canto XC136045.",
-    recorded: { rmsFrequencyHz: 2500, intervalSec: 0.063, phraseSec: 0.94 },
+    recorded: { rmsFrequencyHz: 2570, intervalSec: 0.063, phraseSec: 0.94 },
     repeatStartsSec: [2.1],
     parts: [
       {
@@ -217,7 +215,6 @@ export const TURKEY_SCORES: Score[] = [
     source: "Lovett Williams, 'A Turkey Calling Primer': 3 or 4 whistles, then 4 or 5 yelps.",
     published: { noteCount: [7, 9] },
     estimated: { rmsFrequencyHz: 2000, phraseSec: 2.2 },
-    repeatStartsSec: [3.1],
     parts: [
       {
         voice: {

@@ -1,7 +1,7 @@
 import { createNoteSeries } from "../synthesis/note-series";
 import type { Score } from "../synthesis/score";
 
-const CRANE_PULSE_TIMING = { intervalSec: 0.054, durationSec: 0.04, irregularity: 0.2 };
+const CRANE_PULSE_TIMING = { intervalSec: 0.051, durationSec: 0.038, irregularity: 0.2 };
 
 export const WATERFOWL_SCORES: Score[] = [
   {
@@ -15,8 +15,7 @@ export const WATERFOWL_SCORES: Score[] = [
         "A low growl that snaps into a high note: her-onk, singly or in pairs. Geese honk to greet each other and keep the flock together. Heard all year, on the ground and in flight.",
     },
     source: "Recording: National Park Service, nps.gov/subjects/sound/sounds-canada-geese.htm.",
-    recorded: { rmsFrequencyHz: 2000, phraseSec: 2.65 },
-    repeatStartsSec: [3.5],
+    recorded: { rmsFrequencyHz: 1800, phraseSec: 2.65 },
     parts: [
       {
         // The low register, before the break.
@@ -77,7 +76,6 @@ export const WATERFOWL_SCORES: Score[] = [
     },
     source: "Recording: U.S. Fish and Wildlife Service, 'Geese Honking (loud)', Wikimedia Commons.",
     recorded: { pitchHz: 400, noteSec: 0.17, intervalSec: 0.32 },
-    repeatStartsSec: [2.4],
     parts: [
       {
         voice: {
@@ -117,8 +115,8 @@ export const WATERFOWL_SCORES: Score[] = [
         "A short, low note that opens into a rolling wooden rattle: gar-r-r-oo. It keeps a flock together and carries for miles. Heard on migration, often before the birds are in sight.",
     },
     source: "Recording: National Park Service, Yellowstone Sound Library, 'Sandhill Crane'.",
-    recorded: { pitchHz: 880, intervalSec: 0.05, phraseSec: 1 },
-    repeatStartsSec: [1.5, 3.1],
+    recorded: { pitchHz: 907, intervalSec: 0.05, phraseSec: 1 },
+    repeatStartsSec: [1.5],
     parts: [
       {
         voice: {
