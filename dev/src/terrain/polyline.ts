@@ -1,4 +1,4 @@
-import { LANDSCAPE_SIZE_M, type Point, wrapValue } from "./grid";
+import { LANDSCAPE_SIZE_M, type Point } from "./grid";
 
 export function interpolatePoint(start: Point, end: Point, fraction: number): Point {
   return [start[0] + (end[0] - start[0]) * fraction, start[1] + (end[1] - start[1]) * fraction];

@@ -9,15 +9,8 @@ import { LABEL_FONT_STACK } from "./mapbox-styles";
 type PressHandler = ComponentProps<typeof ShapeSource>["onPress"];
 type LayerFilter = ComponentProps<typeof FillLayer>["filter"];
 
-/** False on the blank style. Mapbox draws nothing of a source that waits for glyphs. */
+/** False on the blank style, where a label that waits for glyphs would hold back its pin. */
 export const HasGlyphsContext = createContext(true);
-
-const LAYER_COMPONENTS = {
-  fill: FillLayer,
-  line: LineLayer,
-  circle: CircleLayer,
-  symbol: SymbolLayer,
-};
 
 // The Android module reads the hitbox in physical pixels, and the iOS module in points.
 const HITBOX_SIZE = TOUCH_TARGET_SIZE * (Platform.OS === "android" ? PixelRatio.get() : 1);
@@ -36,15 +29,18 @@ function toLayerStyle(layer: MapLayer, hasGlyphs: boolean): Record<string, unkno
 }
 
 function renderLayer(layer: MapLayer, hasGlyphs: boolean): ReactElement {
-  const Layer = LAYER_COMPONENTS[layer.type];
-  return (
-    <Layer
-      key={layer.id}
-      id={layer.id}
-      filter={layer.filter as LayerFilter}
-      style={toLayerStyle(layer, hasGlyphs)}
-    />
-  );
+  const { id } = layer;
+  const props = { id, filter: layer.filter as LayerFilter, style: toLayerStyle(layer, hasGlyphs) };
+  switch (layer.type) {
+    case "fill":
+      return <FillLayer key={id} {...props} />;
+    case "line":
+      return <LineLayer key={id} {...props} />;
+    case "circle":
+      return <CircleLayer key={id} {...props} />;
+    case "symbol":
+      return <SymbolLayer key={id} {...props} />;
+  }
 }
 
 function toPressHandler(onPress: NonNullable<MapSourceProps["onPress"]>): PressHandler {

@@ -8,6 +8,7 @@ import { MAX_MAP_ZOOM, type MapCamera, type MapViewProps } from "@/shared/interf
 import { colors } from "@/shared/theme";
 import { HasGlyphsContext } from "./mapbox-source";
 import { BLANK_STYLE_JSON, STYLE_URLS } from "./mapbox-styles";
+import { useMapCamera } from "./use-map-camera";
 import { useMapStyle } from "./use-map-style";
 
 const LOGO_LEFT = 16;
@@ -34,8 +35,8 @@ export function MapboxView({ ref, ...props }: MapboxViewProps): ReactElement {
   const { initialization, mapType, attributionOffset, onCameraChange, onLongPress } = props;
   const [isInitialized, setIsInitialized] = useState(false);
   const { cameraRef, defaultSettings } = useMapCamera(ref, props.initialCamera);
-  const { status, handleStyleLoad, handleLoadError } = useMapStyle(mapType, props.isOnline);
-  const isBlank = status === "failed";
+  const mapStyle = useMapStyle(mapType, props.isOnline);
+  const isBlank = mapStyle.hasFailed;
 
   useEffect(() => {
     void initialization.then(() => setIsInitialized(true));
@@ -53,10 +54,12 @@ export function MapboxView({ ref, ...props }: MapboxViewProps): ReactElement {
         pitchEnabled={false}
         rotateEnabled={props.isRotationEnabled}
         scaleBarEnabled={false}
+        logoEnabled
+        attributionEnabled
         logoPosition={{ left: LOGO_LEFT, bottom: attributionOffset }}
         attributionPosition={{ left: ATTRIBUTION_LEFT, bottom: attributionOffset }}
-        onDidFinishLoadingStyle={handleStyleLoad}
-        onMapLoadingError={handleLoadError}
+        onDidFinishLoadingStyle={mapStyle.handleStyleLoad}
+        onMapLoadingError={mapStyle.handleLoadError}
         onCameraChanged={({ properties, gestures }) =>
           onCameraChange(toMapCamera(properties), gestures.isGestureActive)
         }
@@ -75,7 +78,7 @@ export function MapboxView({ ref, ...props }: MapboxViewProps): ReactElement {
         </HasGlyphsContext>
       </MapView>
       {/* Hides the native view's light placeholder, and the terrain style before it is dimmed. */}
-      {status === "loading" && <View testID="map-cover" pointerEvents="none" style={COVER_STYLE} />}
+      {mapStyle.isLoading && <View testID="map-cover" pointerEvents="none" style={COVER_STYLE} />}
     </View>
   );
 }

@@ -4,12 +4,15 @@ import type { MapType } from "@/shared/interfaces/services/map";
 
 /** On a weak signal a style request can hang with no error, which would hide the pins. */
 export const STYLE_TIMEOUT_MS = 8 * SECOND_MS;
-export const STYLE_RETRY_DELAY_MS = 2 * MINUTE_MS;
+/** A missing tile raises the same error event as a missing style, so the style may yet load. */
+export const STYLE_TIMEOUT_AFTER_ERROR_MS = 2 * SECOND_MS;
+export const STYLE_RETRY_DELAY_MS = 5 * MINUTE_MS;
 
-type StyleStatus = "loading" | "loaded" | "failed";
+type StyleStatus = "loading" | "loading_after_error" | "loaded" | "failed";
 
 export interface MapStyle {
-  status: StyleStatus;
+  isLoading: boolean;
+  hasFailed: boolean;
   handleStyleLoad(): void;
   handleLoadError(): void;
 }
@@ -18,33 +21,33 @@ export interface MapStyle {
 export function useMapStyle(mapType: MapType, isOnline: boolean): MapStyle {
   const [status, setStatus] = useState<StyleStatus>("loading");
   const [previous, setPrevious] = useState({ mapType, isOnline });
+  const isLoading = status === "loading" || status === "loading_after_error";
+  const hasFailed = status === "failed";
 
   if (previous.mapType !== mapType || previous.isOnline !== isOnline) {
     setPrevious({ mapType, isOnline });
-    if (previous.mapType !== mapType || (isOnline && status === "failed")) setStatus("loading");
+    if (previous.mapType !== mapType || (isOnline && hasFailed)) setStatus("loading");
   }
 
   useEffect(() => {
-    if (status !== "loading") return;
-    const timer = setTimeout(() => setStatus("failed"), STYLE_TIMEOUT_MS);
+    if (!isLoading) return;
+    const timeoutMs = status === "loading" ? STYLE_TIMEOUT_MS : STYLE_TIMEOUT_AFTER_ERROR_MS;
+    const timer = setTimeout(() => setStatus("failed"), timeoutMs);
     return () => clearTimeout(timer);
-  }, [status, mapType]);
+  }, [isLoading, status, mapType]);
 
   useEffect(() => {
-    if (status !== "failed" || !isOnline) return;
+    if (!hasFailed || !isOnline) return;
     const timer = setTimeout(() => setStatus("loading"), STYLE_RETRY_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [status, isOnline]);
-
-  // Only the first event is about this style: a missing tile raises the same error event, and
-  // the blank style raises the same load event.
-  function settleStatus(result: StyleStatus): void {
-    setStatus((current) => (current === "loading" ? result : current));
-  }
+  }, [hasFailed, isOnline]);
 
   return {
-    status,
-    handleStyleLoad: () => settleStatus("loaded"),
-    handleLoadError: () => settleStatus("failed"),
+    isLoading,
+    hasFailed,
+    // After a failure, the load event comes from the blank style.
+    handleStyleLoad: () => setStatus((current) => (current === "failed" ? current : "loaded")),
+    handleLoadError: () =>
+      setStatus((current) => (current === "loading" ? "loading_after_error" : current)),
   };
 }
