@@ -2,7 +2,7 @@ import { mkdir, readdir } from "node:fs/promises";
 import path from "node:path";
 import sharp from "sharp";
 import type { LensSettings } from "@/shared/interfaces/lens-settings";
-import { loadNodeLens, RGBA_CHANNEL_COUNT, type RgbaImage } from "./node-lens";
+import { loadCanvasKitLens, RGBA_CHANNEL_COUNT, type RgbaImage } from "./canvaskit-lens";
 
 const JPEG_EXTENSION = /\.jpe?g$/i;
 
@@ -49,7 +49,7 @@ export async function renderDirectory(options: RenderOptions): Promise<RenderRes
   await mkdir(outputDirectory, { recursive: true }).catch((error: NodeJS.ErrnoException) => {
     throw new Error(`OUT_DIR "${outputDirectory}" cannot be created (${error.code}).`);
   });
-  const lens = await loadNodeLens();
+  const lens = await loadCanvasKitLens();
 
   const result: RenderResult = { outputPaths: [], errors: [] };
   for (const name of names) {

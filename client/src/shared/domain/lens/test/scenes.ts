@@ -1,6 +1,6 @@
 import { randomLcg } from "d3-random";
 import type { LensSettings } from "@/shared/interfaces/lens-settings";
-import { RGBA_CHANNEL_COUNT, type RgbaImage } from "../../../../../../tools/lens/node-lens";
+import { RGBA_CHANNEL_COUNT, type RgbaImage } from "../../../../../../tools/lens/canvaskit-lens";
 import { PRESET_SLIDER_VALUES } from "../presets";
 
 export type Rgb = [red: number, green: number, blue: number];
