@@ -2,6 +2,7 @@
 import { planImport } from "@/shared/domain/gpx/plan-import";
 import { readWaypointFile } from "@/shared/domain/gpx/read-waypoint-file";
 import type { Waypoint } from "@/shared/interfaces/waypoint";
+import { getMedian } from "../../bench/server/median";
 
 const SMALL_COUNT = 1000;
 const LARGE_COUNT = 10_000;
@@ -43,13 +44,10 @@ const rounds = Array.from({ length: ROUND_COUNT }, () => ({
   largeMs: measureLarge(),
 }));
 
-function getMedianMs(key: "smallMs" | "largeMs"): number {
-  const durationsMs = rounds.map((round) => round[key]).sort((left, right) => left - right);
-  return durationsMs[Math.floor(ROUND_COUNT / 2)] as number;
-}
-
-const ratio = getMedianMs("largeMs") / getMedianMs("smallMs");
-console.log(`${SMALL_COUNT} waypoints: ${getMedianMs("smallMs").toFixed(0)} ms`);
-console.log(`${LARGE_COUNT} waypoints: ${getMedianMs("largeMs").toFixed(0)} ms`);
+const smallMs = getMedian(rounds.map((round) => round.smallMs));
+const largeMs = getMedian(rounds.map((round) => round.largeMs));
+const ratio = largeMs / smallMs;
+console.log(`${SMALL_COUNT} waypoints: ${smallMs.toFixed(0)} ms`);
+console.log(`${LARGE_COUNT} waypoints: ${largeMs.toFixed(0)} ms`);
 console.log(`Ratio: ${ratio.toFixed(1)} (maximum ${MAX_TIME_RATIO})`);
 process.exitCode = ratio <= MAX_TIME_RATIO ? 0 : 1;
