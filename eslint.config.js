@@ -20,7 +20,7 @@ const importZones = [
   { target: `${SHARED}/api`, from: `${SOURCE}/components` },
   { target: RULE_LAYERS, from: [...REACT_LAYERS, ...STATE_LAYERS] },
   { target: `${SHARED}/interfaces`, from: [...REACT_LAYERS, ...STATE_LAYERS, ...RULE_LAYERS] },
-  { target: `${SOURCE}/components/ui`, from: [...STATE_LAYERS, ...RULE_LAYERS] },
+  { target: `${SOURCE}/components/ui`, from: STATE_LAYERS },
   {
     target: [SHARED, `${SOURCE}/components`, `${SOURCE}/routers`, `${SOURCE}/App.tsx`],
     from: `${SOURCE}/device`,

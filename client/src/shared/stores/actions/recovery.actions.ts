@@ -1,0 +1,109 @@
+import { getCircleVertices } from "@/shared/domain/geo/shapes";
+import { findById } from "@/shared/domain/records/records";
+import { getSearchRadiiM } from "@/shared/domain/recovery/search-rings";
+import { createTrail, isRecoveryTrail, pauseOtherRecovery } from "@/shared/domain/trails/trails";
+import type { Recovery, RecoveryTrail } from "@/shared/interfaces/trail";
+import type { Waypoint } from "@/shared/interfaces/waypoint";
+import type { AppContext } from "../app-context";
+import { commitRecords } from "./records.actions";
+import { activateTrail, focusMap } from "./trail.actions";
+
+export async function startRecovery(app: AppContext, shot: Waypoint): Promise<void> {
+  const findOwnTrail = (): RecoveryTrail | undefined =>
+    app.stores.records
+      .getState()
+      .trails.filter(isRecoveryTrail)
+      .find((trail) => trail.recovery.shotWaypointId === shot.id);
+
+  await commitRecords(app, ({ trails, waypoints }) => {
+    if (findOwnTrail()) return {};
+    const trail: RecoveryTrail = {
+      ...createTrail(trails, app.services.clock.now()),
+      recovery: {
+        status: "tracking",
+        shotWaypointId: shot.id,
+        shotAt: (findById(waypoints, shot.id) ?? shot).createdAt,
+        flightBearingDeg: null,
+        wait: null,
+        found: null,
+      },
+    };
+    return { trails: [trail, ...pauseOtherRecovery(trails, trail.id)] };
+  });
+
+  const trail = findOwnTrail();
+  if (!trail) return;
+  app.stores.preferences.setState({ activeTrailId: trail.id });
+  app.stores.sheet.getState().openSheet({ name: "flight", trailId: trail.id });
+}
+
+/** Moves a shot's time, never into the future, on the waypoint and on its recovery. */
+export async function shiftShotTime(
+  app: AppContext,
+  shotWaypointId: string,
+  offsetMs: number,
+): Promise<void> {
+  const nowMs = app.services.clock.now();
+  const shiftTime = (time: string): string =>
+    new Date(Math.min(nowMs, Date.parse(time) + offsetMs)).toISOString();
+
+  await commitRecords(app, ({ waypoints, trails }) => {
+    const shot = findById(waypoints, shotWaypointId);
+    const updatedAt = new Date(nowMs).toISOString();
+    return {
+      waypoints: shot ? [{ ...shot, createdAt: shiftTime(shot.createdAt), updatedAt }] : [],
+      trails: trails
+        .filter(isRecoveryTrail)
+        .filter(({ recovery }) => recovery.shotWaypointId === shotWaypointId)
+        .map((trail) => ({
+          ...trail,
+          recovery: { ...trail.recovery, shotAt: shiftTime(trail.recovery.shotAt) },
+        })),
+    };
+  });
+}
+
+export async function updateRecovery(
+  app: AppContext,
+  trailId: string,
+  fields: Partial<Recovery>,
+): Promise<boolean> {
+  const change = await commitRecords(app, ({ trails }) => {
+    const trail = findById(trails, trailId);
+    if (!isRecoveryTrail(trail)) return {};
+    return { trails: [{ ...trail, recovery: { ...trail.recovery, ...fields } }] };
+  });
+  return change !== null;
+}
+
+export function showLostBlood(app: AppContext, lastPoint: Waypoint): void {
+  const [, , outerRadiusM] = getSearchRadiiM(app.stores.preferences.getState().units);
+  app.stores.mapView.setState({ lostBloodWaypointId: lastPoint.id });
+  focusMap(app, getCircleVertices(lastPoint, outerRadiusM));
+}
+
+export async function pauseRecovery(app: AppContext, trailId: string): Promise<void> {
+  if (await updateRecovery(app, trailId, { status: "paused" })) {
+    app.stores.sheet.getState().closeSheet();
+  }
+}
+
+/** Records the present position on the trail itself, so it takes no waypoint slot. */
+export async function markFound(app: AppContext, trailId: string): Promise<void> {
+  const { stores, services } = app;
+  const fix = await stores.fixRequest.getState().requestFix();
+  if (!fix) return;
+  const foundAt = new Date(services.clock.now()).toISOString();
+  const found = { lat: fix.lat, lon: fix.lon, accuracyM: fix.accuracyM, foundAt };
+  if (!(await updateRecovery(app, trailId, { status: "found", found }))) return;
+  services.system.playHaptic("success");
+  stores.preferences.setState({ activeTrailId: null });
+  stores.mapView.setState({ focusedTrailId: trailId });
+  stores.sheet.getState().openSheet({ name: "found", trailId });
+}
+
+/** Takes back a mistaken "Found it". */
+export async function reopenRecovery(app: AppContext, trailId: string): Promise<void> {
+  const isReopened = await updateRecovery(app, trailId, { status: "paused", found: null });
+  if (isReopened && (await activateTrail(app, trailId))) app.stores.sheet.getState().closeSheet();
+}

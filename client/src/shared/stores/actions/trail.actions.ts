@@ -1,0 +1,76 @@
+import { formatCount } from "@/shared/domain/format/numbers";
+import { findById } from "@/shared/domain/records/records";
+import { getTrailPoints } from "@/shared/domain/trails/trail-points";
+import {
+  findActiveTrail,
+  pauseOtherRecovery,
+  planDeleteTrail,
+  type TrailPointsPolicy,
+} from "@/shared/domain/trails/trails";
+import type { Position } from "@/shared/interfaces/geo";
+import type { Trail } from "@/shared/interfaces/trail";
+import type { AppContext } from "../app-context";
+import type { DialogChoice } from "../prompt.store";
+import { commitRecords } from "./records.actions";
+
+export function getActiveTrail({ stores }: AppContext): Trail | undefined {
+  const { trails } = stores.records.getState();
+  return findActiveTrail(trails, stores.preferences.getState().activeTrailId);
+}
+
+export function focusMap({ stores }: AppContext, positions: readonly Position[]): void {
+  if (positions.length === 0) return;
+  stores.mapView.setState({ focusRequest: positions, isFollowingUser: false });
+}
+
+export function focusTrail(app: AppContext, trail: Trail): void {
+  const { waypoints } = app.stores.records.getState();
+  const ends = [findById(waypoints, trail.recovery?.shotWaypointId), trail.recovery?.found];
+  app.stores.mapView.setState({ focusedTrailId: trail.id });
+  focusMap(app, [...getTrailPoints(waypoints, trail.id), ...ends.flatMap((end) => end ?? [])]);
+}
+
+/** Makes new blood and sign join this trail, and resumes its recovery if that was paused. */
+export async function activateTrail(app: AppContext, trailId: string): Promise<boolean> {
+  const change = await commitRecords(app, ({ trails }) => {
+    const trail = findById(trails, trailId);
+    const resumed: Trail[] =
+      trail?.recovery?.status === "paused"
+        ? [{ ...trail, recovery: { ...trail.recovery, status: "tracking" } }]
+        : [];
+    return { trails: [...resumed, ...pauseOtherRecovery(trails, trailId)] };
+  });
+  if (change) app.stores.preferences.setState({ activeTrailId: trailId });
+  return change !== null;
+}
+
+export async function renameTrail(app: AppContext, trailId: string, name: string): Promise<void> {
+  const change = await commitRecords(app, ({ trails }) => {
+    const trail = findById(trails, trailId);
+    return { trails: trail ? [{ ...trail, name: name.trim() }] : [] };
+  });
+  if (change) app.stores.sheet.getState().closeSheet();
+}
+
+export async function deleteTrail(app: AppContext, trail: Trail): Promise<void> {
+  const { stores } = app;
+  const pointCount = getTrailPoints(stores.records.getState().waypoints, trail.id).length;
+  const choices: (DialogChoice & { id: TrailPointsPolicy })[] =
+    pointCount === 0
+      ? [{ id: "delete_points", label: "Delete", tone: "danger" }]
+      : [
+          { id: "keep_points", label: "Keep its points", tone: "secondary" },
+          { id: "delete_points", label: "Delete points too", tone: "danger" },
+        ];
+  const answer = await stores.dialog.getState().requestAnswer({
+    title: "Delete trail?",
+    message: `“${trail.name}” has ${formatCount(pointCount, "point")}. Deleting can’t be undone.`,
+    choices,
+    dismissLabel: "Cancel",
+  });
+  const policy = findById(choices, answer)?.id;
+  if (!policy) return;
+  if (!(await commitRecords(app, (records) => planDeleteTrail(records, trail.id, policy)))) return;
+  stores.sheet.getState().closeSheet();
+  stores.toast.getState().showSuccess("Trail deleted");
+}
