@@ -1,0 +1,90 @@
+import { useEffect, type ReactNode } from "react";
+import { Keyboard, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Button } from "@/components/ui/button";
+import { Notice } from "@/components/ui/notice";
+import { Text } from "@/components/ui/text";
+import { PlanOffer } from "@/components/widgets/paywall/plan-offer";
+import { PremiumFeatures } from "@/components/widgets/paywall/premium-features";
+import { useRestore } from "@/shared/api/hooks/use-billing";
+import { FREE_WAYPOINT_LIMIT } from "@/shared/domain/subscription/entitlement";
+import { useBackButton } from "@/shared/hooks/use-back-button";
+import { useIsPremium } from "@/shared/hooks/use-is-premium";
+import { useApp } from "@/shared/providers/app.provider";
+import type { PaywallReason } from "@/shared/stores/prompt.store";
+
+const LIMIT_MESSAGE = `All ${FREE_WAYPOINT_LIMIT} free waypoints are in use. Deleting one frees a slot.`;
+
+const REASON_MESSAGES: Record<PaywallReason, string> = {
+  waypoint_limit: LIMIT_MESSAGE,
+  trail_limit: LIMIT_MESSAGE,
+  import: `This file would pass the ${FREE_WAYPOINT_LIMIT} free waypoints. Deleting one frees a slot.`,
+  lens: "The other presets and the sliders are part of Premium.",
+  calls: "This call is part of the Premium library.",
+  settings: "Everything in Spoorlight, with no account.",
+};
+
+export function PaywallOverlay({ reason }: { reason: PaywallReason }): ReactNode {
+  const { services, stores } = useApp();
+  const { submitAnswer } = stores.paywall.getState();
+  const insets = useSafeAreaInsets();
+  const isPremium = useIsPremium();
+  const restore = useRestore();
+  const canReplaceDot = reason === "trail_limit";
+  useBackButton(() => submitAnswer(null));
+  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    if (isPremium) submitAnswer("unlocked");
+  }, [isPremium, submitAnswer]);
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label="Premium"
+      className="absolute inset-0 bg-ground"
+      style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+    >
+      <ScrollView tabIndex={0} contentContainerClassName="grow gap-2 px-4">
+        <View className="grow justify-center gap-1 px-2 py-4">
+          <Text role="heading" variant="title" className="text-center">
+            Spoorlight{" "}
+            <Text variant="title" className="text-accent">
+              Premium
+            </Text>
+          </Text>
+          <Text variant="quiet" className="text-center">
+            {REASON_MESSAGES[reason]}
+          </Text>
+        </View>
+        {canReplaceDot && (
+          <View className="gap-2 pb-3">
+            <Button label="Mark this spot for free" onPress={() => submitAnswer("replace_dot")} />
+            <Text variant="detail" className="px-4 text-center">
+              It takes the slot of this trail’s oldest middle dot.
+            </Text>
+          </View>
+        )}
+        <PremiumFeatures />
+        {services.billing ? (
+          <PlanOffer billing={services.billing} tone={canReplaceDot ? "secondary" : "primary"} />
+        ) : (
+          <Notice text="Plans aren’t available in this build." />
+        )}
+      </ScrollView>
+      {restore.data && <Notice text={restore.data.message} className="mx-4 mt-2" />}
+      <View className="flex-row px-4 pb-1">
+        {services.billing && (
+          <Button
+            label="Restore"
+            tone="plain"
+            isBusy={restore.isPending}
+            onPress={restore.mutate}
+            className="flex-1"
+          />
+        )}
+        <Button label="Close" tone="plain" onPress={() => submitAnswer(null)} className="flex-1" />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import { Text } from "@/components/ui/text";
+import { FROSTED_SURFACE } from "@/components/ui/tiles";
+import { useAppStore } from "@/shared/hooks/use-app-store";
+import { useApp } from "@/shared/providers/app.provider";
+
+export function FirstRunHint(): ReactNode {
+  const { preferences } = useApp().stores;
+  const isMetric = useAppStore("preferences", (state) => state.units === "metric");
+  const hasRecords = useAppStore(
+    "records",
+    (state) => state.waypoints.length + state.trails.length > 0,
+  );
+  if (hasRecords) return null;
+
+  return (
+    <View className={`${FROSTED_SURFACE} self-stretch overflow-hidden rounded-card`}>
+      <View className="gap-1 px-5 pb-3 pt-4">
+        <Text variant="label">Mark your first spot</Text>
+        <Text variant="detail">Tap Drop to mark where you stand, or long-press the map.</Text>
+      </View>
+      <Pressable
+        role="button"
+        onPress={() => preferences.setState({ units: isMetric ? "imperial" : "metric" })}
+        className="min-h-16 justify-center bg-primary/5 px-5 active:opacity-70"
+      >
+        <Text variant="label" className="text-body text-accent">
+          {isMetric ? "Use yards and °F" : "Use metres and °C"}
+        </Text>
+      </Pressable>
+    </View>
+  );
+}

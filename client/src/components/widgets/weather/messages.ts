@@ -1,0 +1,1 @@
+export const NO_WEATHER_MESSAGE = "No weather yet — connect once to load.";
