@@ -1,0 +1,20 @@
+import "./src/browser/browser-setup";
+import { registerRootComponent } from "expo";
+import { App } from "@/App";
+import { createBrowserServices } from "./src/browser/browser-services";
+import { installScenario } from "./src/scenarios/install-scenario";
+import { simulator } from "./src/simulator/simulator";
+import { SimulatorFrame } from "./src/simulator/simulator-frame";
+
+const parameters = new URLSearchParams(window.location.search);
+const usesBrowserDevices = parameters.get("devices") === "browser";
+const services = createBrowserServices(usesBrowserDevices);
+
+void installScenario(parameters.get("scenario"), services).then(() => {
+  if (usesBrowserDevices) simulator.camera.setState({ source: "webcam" });
+  registerRootComponent(() => (
+    <SimulatorFrame>
+      <App services={services} />
+    </SimulatorFrame>
+  ));
+});

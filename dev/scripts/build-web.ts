@@ -1,0 +1,3 @@
+import { spawnExpo } from "./spawn-expo";
+
+spawnExpo(["export", "--platform", "web"]).on("exit", (exitCode) => process.exit(exitCode ?? 1));
