@@ -99,7 +99,7 @@ export function createCacheStorageEngine(
 
   return {
     zoomBands: [],
-    averageTileBytes: { standard: 4_000, satellite: 40_000, terrain: 10_000 },
+    averageTileBytes: { standard: 4_000, satellite: 46_000, terrain: 21_000 },
     getFreeBytes,
 
     async downloadPack(pack, { signal, onProgress }) {
