@@ -23,7 +23,7 @@ export async function createSqliteService(fileBytes?: Uint8Array) {
   return {
     connection,
     openConnection: async () => connection,
-    /** Closes and reopens the file, which discards an open transaction and resets pragmas. */
+    /** Closes and reopens the file, which resets pragmas. */
     exportFile: () => sqlite.export(),
   };
 }

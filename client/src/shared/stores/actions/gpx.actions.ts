@@ -9,7 +9,7 @@ import {
   type WaypointFile,
 } from "@/shared/domain/gpx/read-waypoint-file";
 import { writeGpx } from "@/shared/domain/gpx/write-gpx";
-import { findTrackedTrail } from "@/shared/domain/trails/trails";
+
 import type { FieldRecords } from "@/shared/interfaces/field-records";
 import type { Trail } from "@/shared/interfaces/trail";
 import type { WaypointKind } from "@/shared/interfaces/waypoint";
@@ -62,26 +62,16 @@ export async function startImport(app: AppContext): Promise<void> {
   }
 }
 
-/** Only one recovery may run, so any other that a file brings arrives paused. */
-function pauseExtraRecoveries(existing: readonly Trail[], imported: readonly Trail[]): Trail[] {
-  const tracked = findTrackedTrail([...existing, ...imported]);
-  return imported.map((trail) =>
-    trail !== tracked && trail.recovery?.status === "tracking"
-      ? { ...trail, recovery: { ...trail.recovery, status: "paused" } }
-      : trail,
-  );
-}
-
 export async function commitImport(
   app: AppContext,
   file: WaypointFile,
   fallbackKind: WaypointKind,
 ): Promise<void> {
   const now = new Date(app.services.clock.now());
-  const change = await commitRecords(app, (existing) => {
-    const { records } = planImport(file, { existing, fallbackKind, now });
-    return { ...records, trails: pauseExtraRecoveries(existing.trails, records.trails) };
-  });
+  const change = await commitRecords(
+    app,
+    (existing) => planImport(file, { existing, fallbackKind, now }).records,
+  );
   if (!change) return;
   app.services.system.playHaptic("success");
   app.stores.sheet.getState().closeSheet();
