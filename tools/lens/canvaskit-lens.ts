@@ -8,14 +8,7 @@ import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/commonjs/web/LoadSki
 import { compileLens, type SkiaApi } from "@/shared/domain/lens/compile-lens";
 import { drawLens } from "@/shared/domain/lens/draw-lens";
 import type { LensSettings } from "@/shared/interfaces/lens-settings";
-
-export const RGBA_CHANNEL_COUNT = 4;
-
-export interface RgbaImage {
-  width: number;
-  height: number;
-  data: Uint8Array;
-}
+import { RGBA_CHANNEL_COUNT, type RgbaImage } from "./rgba-image";
 
 export interface CanvasKitLens {
   skia: SkiaApi;
@@ -29,7 +22,8 @@ export async function loadCanvasKitLens(
   options?: Parameters<typeof LoadSkiaWeb>[0],
 ): Promise<CanvasKitLens> {
   await LoadSkiaWeb(options);
-  const skia: SkiaApi = getSkiaExports().Skia;
+  // The headless entry point ships a second copy of the same type declarations.
+  const skia = getSkiaExports().Skia as unknown as SkiaApi;
   const program = compileLens(skia);
   let cachedSurface: SkSurface | null = null;
 

@@ -2,7 +2,8 @@ import { mkdir, readdir } from "node:fs/promises";
 import path from "node:path";
 import sharp from "sharp";
 import type { LensSettings } from "@/shared/interfaces/lens-settings";
-import { loadCanvasKitLens, RGBA_CHANNEL_COUNT, type RgbaImage } from "./canvaskit-lens";
+import { loadCanvasKitLens } from "./canvaskit-lens";
+import { RGBA_CHANNEL_COUNT, type RgbaImage } from "./rgba-image";
 
 const JPEG_EXTENSION = /\.jpe?g$/i;
 
@@ -27,7 +28,7 @@ async function listJpegNames(directory: string): Promise<string[]> {
   return jpegNames;
 }
 
-async function readImage(filePath: string): Promise<RgbaImage> {
+export async function readImage(filePath: string): Promise<RgbaImage> {
   const { data, info } = await sharp(filePath)
     .autoOrient()
     .ensureAlpha()

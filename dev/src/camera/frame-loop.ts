@@ -5,7 +5,7 @@ const MAX_FRAME_DELAY_MS = 400;
 const IDLE_TO_BUSY_RATIO = 2;
 
 /** Slow frames, as on software WebGL, are spaced out to leave the main thread mostly idle. */
-export function getFrameDelayMs(frameCostMs: number): number {
+function getFrameDelayMs(frameCostMs: number): number {
   const idleMs = Math.min(IDLE_TO_BUSY_RATIO * frameCostMs, MAX_FRAME_DELAY_MS);
   return Math.max(MIN_FRAME_INTERVAL_MS - frameCostMs, idleMs);
 }

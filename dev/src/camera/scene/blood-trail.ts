@@ -13,12 +13,12 @@ const TRAIL_AMPLITUDE = 70;
 const TRAIL_BEND_COUNT = 2;
 const GLINT_MIN_RADIUS = 4;
 
-/** Arterial, venous and drying blood on a tan leaf, in sRGB. */
+/** Arterial, venous (twice as likely) and drying blood. */
 const BLOOD_COLORS = [
-  "rgb(104 26 27 / 0.88)",
-  "rgb(80 30 29 / 0.92)",
-  "rgb(80 30 29 / 0.92)",
-  "rgb(76 38 35 / 0.94)",
+  "rgb(90 26 25 / 0.88)",
+  "rgb(70 28 25 / 0.92)",
+  "rgb(70 28 25 / 0.92)",
+  "rgb(66 34 30 / 0.94)",
 ];
 
 function drawDrop(

@@ -68,6 +68,11 @@ function createCanopyShadeSprite(): HTMLCanvasElement {
   return context.canvas;
 }
 
+function applyCameraTone(context: Context): void {
+  context.filter = "brightness(1.3) contrast(1.12)";
+  context.drawImage(context.canvas, 0, 0);
+}
+
 /** Leaf litter with a blood trail, seen from above. Every call draws the same floor. */
 export function createForestFloor(): HTMLCanvasElement {
   const random = createRandom(SEED);
@@ -89,5 +94,6 @@ export function createForestFloor(): HTMLCanvasElement {
   drawBloodTrail(context, random);
   scatterSprites(context, random, twigs, 14);
   scatterSprites(context, random, [createCanopyShadeSprite()], 24);
+  applyCameraTone(context);
   return context.canvas;
 }

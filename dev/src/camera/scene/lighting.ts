@@ -2,8 +2,8 @@ import type { SceneLight } from "../camera-simulation";
 import { createContext, createRandom, fillSoftCircle, type Hsl } from "./drawing";
 
 const AMBIENT_COLORS: Record<SceneLight, string> = {
-  day: "rgb(236 234 228)",
-  dusk: "rgb(98 106 124)",
+  day: "rgb(244 242 236)",
+  dusk: "rgb(104 112 132)",
   torch: "rgb(16 18 24)",
 };
 const HEADLAMP_COLOR: Hsl = [38, 100, 91];

@@ -11,7 +11,7 @@ import type {
 import type { LensSettings } from "@/shared/interfaces/lens-settings";
 import { getFrameLayout, getGridSize, getPassLayout, type ImageLayout } from "./analysis-grid";
 import type { CompiledPass, LensProgram, SkiaApi } from "./compile-lens";
-import { getCompositeUniforms } from "./presets";
+import { getUniformValues } from "./uniforms";
 
 // Importing Skia's enums as values would load its native module in Node. tsc checks each number.
 const TILE_CLAMP: TileMode.Clamp = 0;
@@ -51,7 +51,7 @@ export function drawLens(skia: SkiaApi, options: DrawLensOptions): void {
   const { program, frame, settings, canvas, scratchSurface } = options;
   const frameLayout = getFrameLayout(frame.width(), frame.height());
   const grid = getGridSize(frame.width(), frame.height());
-  const gridUniforms = [grid.width, grid.height];
+  const uniforms = getUniformValues(grid, settings);
   const paint = skia.Paint();
   const outputs = new Map<string, SkShader>();
 
@@ -61,12 +61,7 @@ export function drawLens(skia: SkiaApi, options: DrawLensOptions): void {
     return output;
   }
 
-  function drawPass(
-    target: SkCanvas,
-    pass: CompiledPass,
-    layout: ImageLayout,
-    uniforms: number[],
-  ): void {
+  function drawPass(target: SkCanvas, pass: CompiledPass, layout: ImageLayout): void {
     const cellsToPixels = skia
       .Matrix()
       .scale(1 / layout.pixelSize.width, 1 / layout.pixelSize.height);
@@ -89,7 +84,7 @@ export function drawLens(skia: SkiaApi, options: DrawLensOptions): void {
     const scratchCanvas = scratchSurface.getCanvas();
     for (const pass of program.analysisPasses) {
       const layout = getPassLayout(grid, pass.resolution);
-      drawPass(scratchCanvas, pass, layout, gridUniforms);
+      drawPass(scratchCanvas, pass, layout);
       const image = scratchSurface.makeImageSnapshot({
         x: 0,
         y: 0,
@@ -101,8 +96,7 @@ export function drawLens(skia: SkiaApi, options: DrawLensOptions): void {
       image.dispose();
     }
 
-    const uniforms = [...gridUniforms, ...getCompositeUniforms(settings)];
-    drawPass(canvas, program.compositePass, frameLayout, uniforms);
+    drawPass(canvas, program.compositePass, frameLayout);
   } finally {
     outputs.forEach((output) => output.dispose());
     paint.dispose();

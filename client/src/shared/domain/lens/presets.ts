@@ -1,40 +1,41 @@
-import type { LensPreset, LensSettings, LensSlider } from "@/shared/interfaces/lens-settings";
+import type { LensPreset, LensSlider } from "@/shared/interfaces/lens-settings";
 
 export const PRESET_SLIDER_VALUES: Record<LensPreset, Record<LensSlider, number>> = {
-  blood: { redBoost: 1, darkGain: 0.3, brightness: 0 },
-  low_light: { redBoost: 1, darkGain: 1.2, brightness: -0.2 },
+  blood: { redBoost: 1, darkGain: 0.1, brightness: 0 },
+  low_light: { redBoost: 1, darkGain: 1.2, brightness: -0.1 },
   high_contrast: { redBoost: 1, darkGain: 0.4, brightness: 0 },
 };
 
 /** The part of a preset that no slider changes. */
-interface GroundRendering {
-  /** The share of the ground's color that is kept at a red boost of 1. At least 0.5. */
+interface PresetTuning {
+  /** The factor on the ground's chroma at a red boost of 1, before vivid colors are damped. */
   groundSaturation: number;
+  /** The gain on the difference in luma between a pixel and its surround. */
+  detailGain: number;
   /** In grid cells. */
   denoiseRadius: number;
-  /** The gain on a pixel's luma difference from its surround. */
-  localContrast: number;
+  /** Added to every cell's evidence. */
+  evidenceBonus: number;
+  /** A low value grades the marks, so that noise just over the threshold stays faint. */
+  weightPerEvidence: number;
 }
 
-const PRESET_GROUND_RENDERING: Record<LensPreset, GroundRendering> = {
-  blood: { groundSaturation: 0.65, denoiseRadius: 0, localContrast: 0 },
-  low_light: { groundSaturation: 0.7, denoiseRadius: 0.3, localContrast: 0.4 },
-  high_contrast: { groundSaturation: 0.55, denoiseRadius: 0, localContrast: 1.5 },
+const BLOOD_TUNING: PresetTuning = {
+  groundSaturation: 0.92,
+  detailGain: 1,
+  denoiseRadius: 0,
+  evidenceBonus: 0,
+  weightPerEvidence: 8,
 };
 
-/** The values of the composite shader's own uniforms, in declaration order. */
-export function getCompositeUniforms(settings: LensSettings): number[] {
-  "worklet";
-  const { groundSaturation, denoiseRadius, localContrast } =
-    PRESET_GROUND_RENDERING[settings.preset];
-  const markYellowness = settings.markColor === "yellow" ? 1 : 0;
-  return [
-    settings.redBoost,
-    settings.darkGain,
-    settings.brightness,
-    markYellowness,
-    groundSaturation,
-    denoiseRadius,
-    localContrast,
-  ];
-}
+export const PRESET_TUNING: Record<LensPreset, PresetTuning> = {
+  blood: BLOOD_TUNING,
+  low_light: {
+    groundSaturation: 1.1,
+    detailGain: 1.25,
+    denoiseRadius: 0.22,
+    evidenceBonus: 0.45,
+    weightPerEvidence: 2.7,
+  },
+  high_contrast: { ...BLOOD_TUNING, groundSaturation: 0.75, detailGain: 2 },
+};

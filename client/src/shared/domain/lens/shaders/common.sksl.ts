@@ -1,3 +1,5 @@
+import { UNIFORMS_SKSL } from "../uniforms";
+
 /** Frame-wide statistics are gathered on this many tiles along each side of the frame. */
 export const TILES_PER_SIDE = 8;
 
@@ -7,8 +9,7 @@ export const TILES_PER_SIDE = 8;
  * encoded within a range.
  */
 export const COMMON_SKSL = `
-uniform float2 gridSize;
-
+${UNIFORMS_SKSL}
 const int TILES_PER_SIDE = ${TILES_PER_SIDE};
 const float TILE_COUNT = float(TILES_PER_SIDE * TILES_PER_SIDE);
 const float3 LUMA_WEIGHTS = float3(0.3, 0.6, 0.1);
@@ -49,27 +50,24 @@ float2 getTileSampleOffset(int column, int row, int sampleCount) {
 }
 `;
 
-/** Declares the input `name`, and `getAverage`, which takes four diagonal samples of it. */
-export function declareAveragedInput(name: string): string {
-  return `
-uniform shader ${name};
+/** Declares one input, and the mean of four samples of it at `offset` and its quarter turns. */
+export const GET_AVERAGE_SKSL = `
+uniform shader source;
 
-half4 getAverage(float2 position, float offset) {
+half4 getAverage(float2 position, float2 offset) {
+  float2 perpendicular = float2(-offset.y, offset.x);
   return 0.25 * (
-    ${name}.eval(position + float2(-offset, -offset)) +
-    ${name}.eval(position + float2(offset, -offset)) +
-    ${name}.eval(position + float2(-offset, offset)) +
-    ${name}.eval(position + float2(offset, offset)));
+    source.eval(position + offset) + source.eval(position + perpendicular) +
+    source.eval(position - offset) + source.eval(position - perpendicular));
 }
 `;
-}
 
-export function createBlurSksl(offsetCells: number): string {
+export function createBlurSksl(offsetX: number, offsetY: number): string {
   return `
-${declareAveragedInput("source")}
+${GET_AVERAGE_SKSL}
 
 half4 main(float2 position) {
-  return getAverage(position, float(${offsetCells}));
+  return getAverage(position, float2(${offsetX}, ${offsetY}));
 }
 `;
 }

@@ -1,72 +1,75 @@
-import { declareAveragedInput } from "./common.sksl";
+import { GET_EVIDENCE_SKSL } from "./evidence.sksl";
 
-/** The only pass at the frame's resolution, and the only one that reads the settings. */
-export const COMPOSITE_SKSL = `
-${declareAveragedInput("frame")}
-uniform shader marks;
+/**
+ * The adjustments are (mark weight, saturation, surround luma), divided by this scale. Their blur
+ * spreads a weight above 1 to the neighboring cells, which grows a speck into a visible dot.
+ */
+const ADJUSTMENT_SCALE_SKSL = "const float3 ADJUSTMENT_SCALE = float3(8, 2, 1);";
+
+/** Evidence finds drops. Purity fills pools, which are their own surround and have no contrast. */
+export const ADJUSTMENTS_SKSL = `
+uniform shader cues;
+uniform shader thresholds;
 uniform shader surround;
+${GET_EVIDENCE_SKSL}
+${ADJUSTMENT_SCALE_SKSL}
 
-uniform float redBoost;
-uniform float darkGain;
-uniform float brightness;
-uniform float markYellowness;
-uniform float groundSaturation;
-uniform float denoiseRadius;
-uniform float localContrast;
-
-// The marks pass blurs the weights. This gain saturates them again, so a speck grows into a dot.
-const float MARK_GAIN = 3;
-const float NEAR_MISS_GAIN = 0.15;
-const float RED_SATURATION_GAIN = 0.25;
-const float3 MARK_MULTIPLIER = float3(2, 0.12, 0.12);
-// Added to R, so that a drop in deep shade still gets a bright mark.
-const float3 MARK_OFFSET = float3(0.7, 0, 0);
-const float YELLOW_GREEN_RATIO = 0.92;
-const float GAMMA_PER_DARK_GAIN = 0.5;
-const float MAX_BRIGHTNESS_SHIFT = 0.25;
-
-float applyLocalContrast(float luma, float2 position) {
-  float groundLuma = exp(decode(surround.eval(position), LOG_COLOR_MIN, LOG_COLOR_MAX).z) - BLACK_OFFSET;
-  float detail = localContrast * (luma - groundLuma);
-  // Approaches black and white without clipping.
-  float headroom = detail > 0 ? 1 - luma : luma;
-  return luma + detail * headroom / (headroom + abs(detail) + 0.001);
-}
-
-// A gamma curve whose share falls from all at black to none at white.
-float applyDarkGain(float luma) {
-  return mix(pow(luma, 1 / (1 + GAMMA_PER_DARK_GAIN * darkGain)), luma, luma);
-}
-
-float3 applyMark(float3 color, float weight) {
-  float3 mark = saturate(color * MARK_MULTIPLIER + MARK_OFFSET);
-  // A faint yellow would blend a dark drop into tan leaves, so a faint mark stays red.
-  mark.g = mix(mark.g, YELLOW_GREEN_RATIO * mark.r, markYellowness * smoothstep(0.2, 0.6, weight));
-  return mix(color, mark, weight);
-}
+const float WEIGHT_PER_PURITY = 32;
+// Evidence that falls short of the threshold by less than the range gets a tint.
+const float NEAR_MISS_RANGE = 2.2;
+const float NEAR_MISS_WEIGHT = 0.3;
+// The frame's purest reds keep their color, so that a drop without a mark is not hidden.
+const float2 RED_PURITY_RANGE = float2(-0.35, -0.2);
 
 half4 main(float2 position) {
-  float3 color;
+  float3 cellCues = decode(cues.eval(position - 0.5), CUES_MIN, CUES_MAX);
+  float3 threshold = decode(thresholds.eval(position), SCORES_MIN, SCORES_MAX);
+  float excessEvidence = getEvidence(cellCues, threshold.z) + evidenceBonus - threshold.x;
+  float excessPurity = cellCues.z - threshold.y;
+
+  float weight = max(weightPerEvidence * excessEvidence, WEIGHT_PER_PURITY * excessPurity);
+  weight = max(weight, 0) + NEAR_MISS_WEIGHT * saturate(1 + excessEvidence / NEAR_MISS_RANGE);
+  float redness = smoothstep(RED_PURITY_RANGE.x, RED_PURITY_RANGE.y, excessPurity);
+  float saturation = mix(groundSaturation, redSaturation, redness);
+  float logLuma = mix(LOG_COLOR_MIN.z, LOG_COLOR_MAX.z, surround.eval(position).z);
+  float3 adjustment = float3(weight, saturation, exp(logLuma) - BLACK_OFFSET);
+  return half4(saturate(adjustment / ADJUSTMENT_SCALE), 1);
+}
+`;
+
+/** The only pass at the frame's resolution. */
+export const COMPOSITE_SKSL = `
+uniform shader frame;
+uniform shader adjustments;
+${ADJUSTMENT_SCALE_SKSL}
+
+// Glare and deep shadow outside this range of their surround's luma would compete with the marks.
+const float2 DETAIL_RANGE = float2(-0.28, 0.27);
+// At full weight a mark multiplies R, G and B by these factors, then adds markColor.
+const float3 MARK_MULTIPLIER = float3(1.15, 0.1, 0.1);
+// Adding a little light would blend a dark drop into pale leaves, so a faint mark adds none.
+const float3 MARK_COLOR_START = float3(0.28, 0.2, 0);
+
+half4 main(float2 position) {
+  float3 color = frame.eval(position + denoiseRadius).rgb;
   if (denoiseRadius > 0) {
-    color = getAverage(position, denoiseRadius).rgb;
-  } else {
-    color = frame.eval(position).rgb;
+    color = 0.5 * (color + frame.eval(position - denoiseRadius).rgb);
   }
-  float3 weights = marks.eval(position).rgb;
+  float3 adjustment = adjustments.eval(position).rgb * ADJUSTMENT_SCALE;
 
-  float luma = saturate(dot(color, LUMA_WEIGHTS));
+  float luma = dot(color, LUMA_WEIGHTS);
   float3 chroma = color - luma;
-  if (localContrast > 0) {
-    luma = applyLocalContrast(luma, position);
-  }
-  // Red boost mutes the ground and saturates every red, so that a missed drop is not hidden.
-  float saturation = 1 + redBoost * mix(groundSaturation - 1, RED_SATURATION_GAIN, weights.z);
-  color = applyDarkGain(luma) + saturation * chroma;
+  chroma *= adjustment.y / (1 + chromaDamping * dot(chroma, chroma));
+  float detail = detailGain * (luma - adjustment.z);
+  detail = mix(detail, clamp(detail, DETAIL_RANGE.x, DETAIL_RANGE.y), outlierDamping);
+  luma = saturate(adjustment.z + detail);
 
-  float weight = saturate(redBoost * (MARK_GAIN * weights.x + NEAR_MISS_GAIN * weights.y));
-  if (weight > 0) {
-    color = applyMark(color, weight);
-  }
-  return half4(saturate(color + MAX_BRIGHTNESS_SHIFT * brightness), 1);
+  // The gamma curve's share falls from all at black to none at white.
+  color = mix(pow(luma, darkExponent), luma, luma) + brightnessShift + chroma;
+
+  float weight = min(min(adjustment.x, 1) * redBoost, 1);
+  color *= 1 + weight * (MARK_MULTIPLIER - 1);
+  color += markColor * max(weight - MARK_COLOR_START, 0);
+  return half4(saturate(color), 1);
 }
 `;

@@ -1,6 +1,6 @@
 /**
  * The three cues of a cell. Sampling at the cell's corner averages 2 x 2 cells at no extra cost;
- * the weight pass samples the opposite corner, which cancels the half-cell shift.
+ * the adjustments pass samples the opposite corner, which cancels the half-cell shift.
  */
 export const CUES_SKSL = `
 uniform shader logColor;

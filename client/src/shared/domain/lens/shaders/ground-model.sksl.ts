@@ -1,11 +1,12 @@
-import { declareAveragedInput } from "./common.sksl";
+import { GET_AVERAGE_SKSL } from "./common.sksl";
 
 /** In log ratios, a shadow or a tint of the light is an offset, which a difference cancels. */
 export const LOG_COLOR_SKSL = `
-${declareAveragedInput("frame")}
+${GET_AVERAGE_SKSL}
 
 half4 main(float2 position) {
-  float3 logRgb = log(float3(getAverage(position, 0.25).rgb) + BLACK_OFFSET);
+  float3 rgb = getAverage(position, float2(0.25 + denoiseRadius)).rgb;
+  float3 logRgb = log(rgb + BLACK_OFFSET);
   float3 logColor = float3(logRgb.rg - logRgb.gb, dot(logRgb, LUMA_WEIGHTS));
   return encode(logColor, LOG_COLOR_MIN, LOG_COLOR_MAX);
 }

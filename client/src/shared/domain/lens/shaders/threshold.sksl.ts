@@ -1,5 +1,3 @@
-import { GET_EVIDENCE_SKSL } from "./evidence.sksl";
-
 export const TILE_PEAKS_SKSL = `
 uniform shader blockPeaks;
 
@@ -45,15 +43,15 @@ export const THRESHOLDS_SKSL = `
 uniform shader blockPeaks;
 uniform shader groundPeak;
 
-const float EVIDENCE_MARGIN = 0.75;
+const float EVIDENCE_MARGIN = 1.45;
 const float PURITY_MARGIN = 0.2;
 // A higher ground peak means that most tiles hold blood, which must not raise its own threshold.
-const float MAX_GROUND_EVIDENCE = 4.5;
+const float MAX_GROUND_EVIDENCE = 5.5;
 const int NEIGHBOR_COUNT = 8;
 const float NEIGHBOR_DISTANCE = 12;
 const float NEIGHBOR_WEIGHT = 0.32;
 // Limits how much one real drop can suppress the next.
-const float MAX_NEIGHBOR_EXCESS = 2;
+const float MAX_NEIGHBOR_EXCESS = 1.3;
 
 half4 main(float2 position) {
   half4 neighborPeak = half4(0);
@@ -72,32 +70,5 @@ half4 main(float2 position) {
     ground.y + PURITY_MARGIN,
     decode(blockPeaks.eval(position), SCORES_MIN, SCORES_MAX).z);
   return encode(thresholds, SCORES_MIN, SCORES_MAX);
-}
-`;
-
-/**
- * Three values from 0 to 1: the blood weight, the weight of a near miss, and how red the cell is.
- * Evidence finds drops; purity fills pools, which are their own surround and have no contrast.
- */
-export const WEIGHTS_SKSL = `
-uniform shader cues;
-uniform shader thresholds;
-${GET_EVIDENCE_SKSL}
-
-const float EVIDENCE_RAMP = 2;
-const float PURITY_RAMP = 0.25;
-const float NEAR_MISS_RAMP = 1.5;
-const float2 RED_PURITY_RANGE = float2(-0.05, 0.15);
-
-half4 main(float2 position) {
-  float3 cellCues = decode(cues.eval(position - 0.5), CUES_MIN, CUES_MAX);
-  float3 threshold = decode(thresholds.eval(position), SCORES_MIN, SCORES_MAX);
-
-  float excessEvidence = getEvidence(cellCues, threshold.z) - threshold.x;
-  float dropWeight = excessEvidence / EVIDENCE_RAMP;
-  float poolWeight = (cellCues.z - threshold.y) / PURITY_RAMP;
-  float nearMissWeight = 1 + excessEvidence / NEAR_MISS_RAMP;
-  float redness = smoothstep(RED_PURITY_RANGE.x, RED_PURITY_RANGE.y, cellCues.z);
-  return half4(saturate(float3(max(dropWeight, poolWeight), nearMissWeight, redness)), 1);
 }
 `;

@@ -1,6 +1,6 @@
 import { randomLcg } from "d3-random";
 import type { LensSettings } from "@/shared/interfaces/lens-settings";
-import { RGBA_CHANNEL_COUNT, type RgbaImage } from "../../../../../../tools/lens/canvaskit-lens";
+import { RGBA_CHANNEL_COUNT, type RgbaImage } from "../../../../../../tools/lens/rgba-image";
 import { PRESET_SLIDER_VALUES } from "../presets";
 
 export type Rgb = [red: number, green: number, blue: number];
@@ -38,9 +38,9 @@ export const LEAF_LITTER: Rgb[] = [
   [188, 112, 40],
 ];
 
-export const FRESH_DROP: Spot = { x: 40, y: 50, radius: 4, color: FRESH_BLOOD };
-export const DRIED_DROP: Spot = { x: 110, y: 120, radius: 4, color: DRIED_BLOOD };
-export const SPECK: Spot = { x: 190, y: 180, radius: 1, color: FRESH_BLOOD };
+export const FRESH_DROP: Spot = { x: 24, y: 28, radius: 4, color: FRESH_BLOOD };
+export const DRIED_DROP: Spot = { x: 60, y: 64, radius: 4, color: DRIED_BLOOD };
+export const SPECK: Spot = { x: 100, y: 96, radius: 1, color: FRESH_BLOOD };
 
 /** Scenes under 240 pixels high are cropped rather than scaled. */
 export function getPixelsPerUnit(height: number): number {
@@ -49,7 +49,7 @@ export function getPixelsPerUnit(height: number): number {
 
 /** A seeded mosaic of ground patches with round spots on it. */
 export function createScene(options: SceneOptions = {}): RgbaImage {
-  const { width = 240, height = 240, palette = LEAF_LITTER, spots = [] } = options;
+  const { width = 128, height = 128, palette = LEAF_LITTER, spots = [] } = options;
   const { light = [1, 1, 1], noise = 4 } = options;
   const random = randomLcg(0.42);
   const patches = Array.from({ length: PATCHES_PER_ROW ** 2 }, () => {
