@@ -1,14 +1,11 @@
-import type { SkImage, SkSurface } from "@shopify/react-native-skia";
-import {
-  AlphaType,
-  ColorType,
-  getSkiaExports,
-} from "@shopify/react-native-skia/lib/commonjs/headless";
-import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/commonjs/web/LoadSkiaWeb";
+import type { AlphaType, ColorType, SkImage, SkSurface } from "@shopify/react-native-skia";
 import { compileLens, type SkiaApi } from "@/shared/domain/lens/compile-lens";
 import { drawLens } from "@/shared/domain/lens/draw-lens";
 import type { LensSettings } from "@/shared/interfaces/lens-settings";
 import { RGBA_CHANNEL_COUNT, type RgbaImage } from "./rgba-image";
+
+const COLOR_RGBA_8888: ColorType.RGBA_8888 = 4;
+const ALPHA_OPAQUE: AlphaType.Opaque = 1;
 
 export interface CanvasKitLens {
   skia: SkiaApi;
@@ -18,12 +15,7 @@ export interface CanvasKitLens {
 }
 
 /** Runs the shipped lens on CanvasKit: on the CPU in Node, and on WebGL in a browser. */
-export async function loadCanvasKitLens(
-  options?: Parameters<typeof LoadSkiaWeb>[0],
-): Promise<CanvasKitLens> {
-  await LoadSkiaWeb(options);
-  // The headless entry point ships a second copy of the same type declarations.
-  const skia = getSkiaExports().Skia as unknown as SkiaApi;
+export function createCanvasKitLens(skia: SkiaApi): CanvasKitLens {
   const program = compileLens(skia);
   let cachedSurface: SkSurface | null = null;
 
@@ -38,7 +30,7 @@ export async function loadCanvasKitLens(
 
   const renderImage: CanvasKitLens["renderImage"] = ({ width, height, data }, draw) => {
     const surface = getSurface(width, height);
-    const info = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque };
+    const info = { width, height, colorType: COLOR_RGBA_8888, alphaType: ALPHA_OPAQUE };
     const frame = skia.Image.MakeImage(info, skia.Data.fromBytes(data), width * RGBA_CHANNEL_COUNT);
     if (!frame) throw new Error(`${data.length} bytes are not a ${width} x ${height} RGBA image.`);
     try {

@@ -2,7 +2,7 @@ import { mkdir, readdir } from "node:fs/promises";
 import path from "node:path";
 import sharp from "sharp";
 import type { LensSettings } from "@/shared/interfaces/lens-settings";
-import { loadCanvasKitLens } from "./canvaskit-lens";
+import { loadNodeLens } from "./load-node-lens";
 import { RGBA_CHANNEL_COUNT, type RgbaImage } from "./rgba-image";
 
 const JPEG_EXTENSION = /\.jpe?g$/i;
@@ -50,7 +50,7 @@ export async function renderDirectory(options: RenderOptions): Promise<RenderRes
   await mkdir(outputDirectory, { recursive: true }).catch((error: NodeJS.ErrnoException) => {
     throw new Error(`OUT_DIR "${outputDirectory}" cannot be created (${error.code}).`);
   });
-  const lens = await loadCanvasKitLens();
+  const lens = await loadNodeLens();
 
   const result: RenderResult = { outputPaths: [], errors: [] };
   for (const name of names) {

@@ -1,11 +1,14 @@
 import { useEffect, useEffectEvent, useState } from "react";
-import type { CanvasKitLens } from "../../../tools/lens/canvaskit-lens";
+import { createCanvasKitLens, type CanvasKitLens } from "../../../tools/lens/canvaskit-lens";
 
 let pendingLens: Promise<CanvasKitLens> | undefined;
 
 async function loadLens(): Promise<CanvasKitLens> {
-  const { loadCanvasKitLens } = await import("../../../tools/lens/canvaskit-lens");
-  return loadCanvasKitLens({ locateFile: () => "/canvaskit.wasm" });
+  const { LoadSkiaWeb } = await import("@shopify/react-native-skia/lib/module/web");
+  await LoadSkiaWeb({ locateFile: () => "/canvaskit.wasm" });
+  // Skia binds to CanvasKit when it is imported, so this import must come last.
+  const { Skia } = await import("@shopify/react-native-skia");
+  return createCanvasKitLens(Skia);
 }
 
 /** Loads CanvasKit (8 MB) when the Lens first opens. Returns null until it is ready. */

@@ -4,8 +4,8 @@ import { PRESET_TUNING } from "./presets";
 
 const MARK_INTENSITY = 1.25;
 const YELLOW_GREEN_RATIO = 0.92;
-const EVIDENCE_PER_BOOST = 0.3;
-const RED_SATURATION_PER_BOOST = 0.12;
+const EVIDENCE_PER_BOOST = 0.4;
+const RED_SATURATION_GAIN = 0.12;
 const MAX_OUTLIER_DAMPING = 0.8;
 const MAX_CHROMA_DAMPING = 3;
 const GAMMA_PER_DARK_GAIN = 0.5;
@@ -43,7 +43,7 @@ export function getUniformValues(grid: SkSize, settings: LensSettings): number[]
     markRed: MARK_INTENSITY,
     markGreen: markColor === "yellow" ? YELLOW_GREEN_RATIO * MARK_INTENSITY : 0,
     markBlue: 0,
-    redSaturation: 1 + redBoost * RED_SATURATION_PER_BOOST,
+    redSaturation: 1 + RED_SATURATION_GAIN * redBoost ** 2,
     groundSaturation: 1 + groundMuting * (tuning.groundSaturation - 1),
     chromaDamping: groundMuting * MAX_CHROMA_DAMPING,
     outlierDamping: groundMuting * MAX_OUTLIER_DAMPING,

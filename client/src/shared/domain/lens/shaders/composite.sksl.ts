@@ -19,7 +19,8 @@ const float WEIGHT_PER_PURITY = 32;
 const float NEAR_MISS_RANGE = 2.2;
 const float NEAR_MISS_WEIGHT = 0.3;
 // The frame's purest reds keep their color, so that a drop without a mark is not hidden.
-const float2 RED_PURITY_RANGE = float2(-0.35, -0.2);
+const float2 RED_PURITY_RANGE = float2(-0.45, -0.3);
+const float RED_PURITY_PER_BOOST = 0.1;
 
 half4 main(float2 position) {
   float3 cellCues = decode(cues.eval(position - 0.5), CUES_MIN, CUES_MAX);
@@ -29,7 +30,8 @@ half4 main(float2 position) {
 
   float weight = max(weightPerEvidence * excessEvidence, WEIGHT_PER_PURITY * excessPurity);
   weight = max(weight, 0) + NEAR_MISS_WEIGHT * saturate(1 + excessEvidence / NEAR_MISS_RANGE);
-  float redness = smoothstep(RED_PURITY_RANGE.x, RED_PURITY_RANGE.y, excessPurity);
+  float boostedPurity = excessPurity + RED_PURITY_PER_BOOST * redBoost;
+  float redness = smoothstep(RED_PURITY_RANGE.x, RED_PURITY_RANGE.y, boostedPurity);
   float saturation = mix(groundSaturation, redSaturation, redness);
   float logLuma = mix(LOG_COLOR_MIN.z, LOG_COLOR_MAX.z, surround.eval(position).z);
   float3 adjustment = float3(weight, saturation, exp(logLuma) - BLACK_OFFSET);
