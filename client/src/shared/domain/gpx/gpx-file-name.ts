@@ -1,5 +1,5 @@
 import { format } from "date-fns/format";
-import { truncateText } from "./note-text";
+import { truncateText } from "../format/text";
 
 const MAX_TITLE_LENGTH = 40;
 const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;

@@ -1,7 +1,7 @@
 import { MAX_TRAIL_NAME_LENGTH } from "@/shared/interfaces/trail";
 import { MAX_NOTE_LENGTH } from "@/shared/interfaces/waypoint";
 import { formatCount } from "../format/numbers";
-import { truncateText } from "./note-text";
+import { truncateText } from "../format/text";
 
 export interface ImportNotice {
   kind: "skipped" | "shortened";
@@ -24,7 +24,6 @@ const TEMPLATES = {
   layer: ["skipped", "map layer", "skipped: only waypoints are imported"],
   long_note: ["shortened", "note", `cut to ${MAX_NOTE_LENGTH} characters`],
   long_trail_name: ["shortened", "trail name", `cut to ${MAX_TRAIL_NAME_LENGTH} characters`],
-  undecodable_note: ["shortened", "note", "missing letters that couldn't be read"],
   invalid_extension: ["shortened", "damaged waypoint", "imported without trail, winds or accuracy"],
   paused_recovery: ["shortened", "trail", "paused: only one recovery can run at a time"],
 } satisfies Record<string, NoticeTemplate>;

@@ -1,11 +1,3 @@
-const TRAILING_HIGH_SURROGATE = /[\uD800-\uDBFF]$/;
-
-/** `maxLength` counts UTF-16 code units. A surrogate pair is never split. */
-export function truncateText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  return text.slice(0, maxLength).replace(TRAILING_HIGH_SURROGATE, "");
-}
-
 function normalizeText(text: string): string {
   return text.replace(/\r\n?/g, "\n").trim();
 }

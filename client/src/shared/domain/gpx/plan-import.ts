@@ -6,7 +6,7 @@ import { isTrailKind } from "../waypoints/kinds";
 import { getNoteWithoutExtension } from "./gpx-extension";
 import { createIdAllocator, getContentKey } from "./import-ids";
 import { createNotices, type ImportIssue, type ImportNotice } from "./import-notices";
-import { truncateText } from "./note-text";
+import { truncateText } from "../format/text";
 import type { WaypointFile } from "./waypoint-file";
 
 export interface ImportOptions {
@@ -24,8 +24,6 @@ export interface ImportPlan {
   unmappedCount: number;
   notices: ImportNotice[];
 }
-
-const REPLACEMENT_CHARACTER = "\uFFFD";
 
 function collectIds(records: readonly { id: string }[]): Set<string> {
   return new Set(records.map(({ id }) => id));
@@ -93,8 +91,6 @@ function planWaypoints(
       continue;
     }
     if (note !== point.note) issues.push({ type: "long_note" });
-    if (!point.id && note.includes(REPLACEMENT_CHARACTER))
-      issues.push({ type: "undecodable_note" });
     if (!point.kind) unmappedCount += 1;
 
     const { kind = fallbackKind, createdAt = now.toISOString(), updatedAt = createdAt } = point;

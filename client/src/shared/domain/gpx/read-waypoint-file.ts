@@ -1,4 +1,3 @@
-import { decodeXml } from "./decode-xml";
 import { parseDocument } from "./parse-document";
 import { readGpx } from "./read-gpx";
 import { readKml } from "./read-kml";
@@ -14,11 +13,12 @@ const MESSAGES = {
   empty: "This file is empty. Export it again.",
   zip: "This is a KMZ or ZIP archive. Unzip it, or export your waypoints as KML or GPX.",
   wrongFormat: "This is not a GPX or KML file. Export your waypoints as GPX and choose that file.",
+  notUtf8: "This is not a GPX or KML file in UTF-8 text. Export it again, or save it as UTF-8.",
   truncated: "This file is incomplete: its end is cut off. Export or copy it again.",
   noWaypoints: "This file has no waypoints in it.",
 };
 
-const ZIP_SIGNATURE = "PK\x03\x04";
+const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const MAX_PROLOG_LENGTH = 10_000;
 /** A start tag. Declarations, comments and DOCTYPEs begin with "<?" or "<!" instead. */
 const START_TAG_PATTERN = /<(?:[\w.-]+:)?([\w.-]+)[\s/>]/;
@@ -32,10 +32,19 @@ export function assertImportSize(byteCount: number): void {
   if (byteCount > MAX_IMPORT_BYTES) throw new WaypointFileError(MESSAGES.tooLarge);
 }
 
+function decodeText(bytes: Uint8Array): string {
+  try {
+    // With `stream`, a file that ends inside a character is reported as cut off instead.
+    return new TextDecoder("utf-8", { fatal: true }).decode(bytes, { stream: true });
+  } catch (cause) {
+    throw new WaypointFileError(MESSAGES.notUtf8, { cause });
+  }
+}
+
 /** Finds the common causes of failure without parsing, which takes seconds for a large file. */
 function assertCompleteDocument(text: string): void {
   if (text === "") throw new WaypointFileError(MESSAGES.empty);
-  if (text.startsWith(ZIP_SIGNATURE)) throw new WaypointFileError(MESSAGES.zip);
+
   if (!text.startsWith("<")) throw new WaypointFileError(MESSAGES.wrongFormat);
 
   const prolog = text.slice(0, MAX_PROLOG_LENGTH).replace(COMMENT_PATTERN, "");
@@ -49,7 +58,9 @@ function assertCompleteDocument(text: string): void {
 /** Reads GPX or KML, chosen by content. Throws a WaypointFileError for an unusable file. */
 export function readWaypointFile(bytes: Uint8Array): WaypointFile {
   assertImportSize(bytes.length);
-  const text = decodeXml(bytes).trim();
+  const isZip = ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
+  if (isZip) throw new WaypointFileError(MESSAGES.zip);
+  const text = decodeText(bytes).trim();
   assertCompleteDocument(text);
 
   const root = parseDocument(text.replace(CONTROL_CHARACTERS, " "));
