@@ -6,7 +6,6 @@ const ES_MODULE_PACKAGES = [
   "pbf",
   "@maplibre",
   "@mapbox",
-  "@exodus",
   "lucide-react-native",
   "nativewind",
 ];

@@ -3,7 +3,7 @@ export const colors = {
   ground: "#111111",
   sheet: "#1C1C1C",
   tile: "#222222",
-  raised: "#2A2A2A",
+
   line: "#2E2E2E",
   track: "#5E5E5E",
   primary: "#FFFFFF",

@@ -47,13 +47,13 @@ export function createSampleHunt(nowMs: number): Records {
     "Evening buck",
     nowMs - 52 * MINUTE_MS,
     [
-      [-50, 62],
-      [-46, 36],
-      [-53, 19],
-      [-47, 5],
-      [-36, -3],
-      [-30, -15],
-      [-14, -17],
+      [-46, 66],
+      [-58, 34],
+      [-65, 17],
+      [-60, 1],
+      [-53, -11],
+      [-47, -24],
+      [-27, -28],
     ],
     { status: "tracking", found: null },
   );
@@ -61,7 +61,7 @@ export function createSampleHunt(nowMs: number): Records {
   return {
     trails: [...finished.trails, ...running.trails],
     waypoints: [
-      createSampleWaypoint("stand", getOffsetPosition(-18, 78), scoutedAtMs, {
+      createSampleWaypoint("stand", getOffsetPosition(-12, 62), scoutedAtMs, {
         note: "Creek ladder\nWalk in along the creek. The second rung squeaks.",
         goodWinds: ["N", "W", "NW"],
       }),
@@ -73,7 +73,7 @@ export function createSampleHunt(nowMs: number): Records {
         note: "Field corner blind",
         goodWinds: ["NE", "E"],
       }),
-      createSampleWaypoint("game_crossing", getOffsetPosition(-40, -68), scoutedAtMs, {
+      createSampleWaypoint("game_crossing", getOffsetPosition(-8, -66), scoutedAtMs, {
         note: "Fence gap",
       }),
       ...finished.waypoints,

@@ -63,7 +63,7 @@ export function FoundOverlay({ trail }: { trail: RecoveryTrail }): ReactNode {
         <View className="flex-1 gap-1">
           <StatTile
             value={formatDistance(getPathLengthM([...points, found])).text}
-            label="trail to the animal"
+            label="tracked from first blood"
           />
           <StatTile
             value={formatDuration(Date.parse(found.foundAt) - Date.parse(shotAt))}

@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from "react";
-import { Keyboard, ScrollView, View } from "react-native";
+import { Image, Keyboard, ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import appIcon from "@/assets/icon.png";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
@@ -13,6 +14,8 @@ import { useIsPremium } from "@/shared/hooks/use-is-premium";
 import { useApp } from "@/shared/providers/app.provider";
 import type { PaywallReason } from "@/shared/stores/prompt.store";
 
+const EMBLEM_STYLE = { width: 104, height: 104 };
+const MIN_HEIGHT_FOR_EMBLEM = 760;
 const LIMIT_MESSAGE = `All ${FREE_WAYPOINT_LIMIT} free waypoints are in use. Deleting one frees a slot.`;
 
 const REASON_MESSAGES: Record<PaywallReason, string> = {
@@ -31,6 +34,7 @@ export function PaywallOverlay({ reason }: { reason: PaywallReason }): ReactNode
   const isPremium = useIsPremium();
   const restore = useRestore();
   const canReplaceDot = reason === "trail_limit";
+  const hasRoomForEmblem = useWindowDimensions().height >= MIN_HEIGHT_FOR_EMBLEM && !canReplaceDot;
   useBackButton(() => submitAnswer(null));
   useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
@@ -46,7 +50,8 @@ export function PaywallOverlay({ reason }: { reason: PaywallReason }): ReactNode
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
       <ScrollView tabIndex={0} contentContainerClassName="grow gap-2 px-4">
-        <View className="grow justify-center gap-1 px-2 py-4">
+        <View className="grow items-center justify-center gap-1 px-2 py-4">
+          {hasRoomForEmblem && <Image source={appIcon} aria-hidden style={EMBLEM_STYLE} />}
           <Text role="heading" variant="title" className="text-center">
             Spoorlight{" "}
             <Text variant="title" className="text-accent">

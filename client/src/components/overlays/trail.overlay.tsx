@@ -24,7 +24,7 @@ function TrailMainButton({ trail }: { trail: Trail }): ReactNode {
   async function continueTrail(): Promise<void> {
     if (!(await activateTrail(app, trail.id))) return;
     closeSheet();
-    focusTrail(app, trail);
+    focusTrail(app, trail.id);
     showMap();
   }
 

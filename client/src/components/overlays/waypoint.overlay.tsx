@@ -16,7 +16,7 @@ import { CourseTiles } from "@/components/widgets/waypoints/course-tiles";
 import { KindIcon } from "@/components/widgets/waypoints/kind-icon";
 import { WindRose } from "@/components/widgets/weather/wind-rose";
 import { useStartNavigation } from "@/routers/use-routes";
-import { joinDetails } from "@/shared/domain/format/details";
+import { joinDetails } from "@/shared/domain/format/text";
 import { formatDateTime } from "@/shared/domain/format/time";
 import { getPinLabel, getWaypointTitle, KIND_LABELS } from "@/shared/domain/waypoints/kinds";
 import { useAppStore } from "@/shared/hooks/use-app-store";

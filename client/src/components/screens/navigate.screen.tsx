@@ -13,7 +13,7 @@ import {
 } from "@/components/widgets/navigate/location-access";
 import { NavigationDial } from "@/components/widgets/navigate/navigation-dial";
 import type { RootStackParams } from "@/routers/routes";
-import { joinDetails } from "@/shared/domain/format/details";
+import { joinDetails } from "@/shared/domain/format/text";
 import { formatDateTime } from "@/shared/domain/format/time";
 import { getWaypointTitle, KIND_LABELS } from "@/shared/domain/waypoints/kinds";
 import { useAppStore } from "@/shared/hooks/use-app-store";

@@ -33,7 +33,7 @@ export function RecordsScreen(): ReactNode {
   }
 
   function showTrail(trail: Trail): void {
-    focusTrail(app, trail);
+    focusTrail(app, trail.id);
     showMap();
   }
 

@@ -18,7 +18,7 @@ import { StandRanking } from "@/components/widgets/weather/stand-ranking";
 import { SunTile } from "@/components/widgets/weather/sun-tile";
 import { WeatherCredit } from "@/components/widgets/weather/weather-credit";
 import { WindTiles } from "@/components/widgets/weather/wind-tiles";
-import { joinDetails, truncateText } from "@/shared/domain/format/details";
+import { joinDetails, ellipsizeText } from "@/shared/domain/format/text";
 import { formatDateTime } from "@/shared/domain/format/time";
 import { SCREEN_REFRESH_AGE_MS } from "@/shared/domain/weather/snapshots";
 import { useAppStore } from "@/shared/hooks/use-app-store";
@@ -64,7 +64,7 @@ export function WeatherScreen(): ReactNode {
     <Screen
       title="Weather"
       subtitle={joinDetails(
-        place && truncateText(place.name, MAX_PLACE_NAME_LENGTH),
+        place && ellipsizeText(place.name, MAX_PLACE_NAME_LENGTH),
         forecast && `Updated ${formatDateTime(forecast.snapshot.fetchedAt, nowMs)}`,
       )}
       leading={

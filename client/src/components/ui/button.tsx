@@ -6,7 +6,7 @@ import type { IconComponent } from "./glyph";
 import { mergeClasses } from "./merge-classes";
 import { Text } from "./text";
 
-export type ButtonTone = "primary" | "secondary" | "frosted" | "danger" | "plain";
+export type ButtonTone = "primary" | "secondary" | "onTile" | "frosted" | "danger" | "plain";
 
 export const pillStyles = cva(
   "min-h-16 flex-row items-center justify-center gap-2 rounded-full active:opacity-70",
@@ -15,7 +15,8 @@ export const pillStyles = cva(
       tone: {
         primary: "bg-accent",
         secondary: "bg-line",
-        frosted: "border border-primary/10 bg-sheet/90",
+        onTile: "bg-primary/10",
+        frosted: "border border-primary/10 bg-sheet/95",
         danger: "border border-danger/60 bg-ground",
         plain: "",
       },
@@ -27,6 +28,7 @@ export const pillStyles = cva(
 export const CONTENT_COLORS: Record<ButtonTone, ColorName> = {
   primary: "ground",
   secondary: "primary",
+  onTile: "primary",
   frosted: "primary",
   danger: "danger",
   plain: "quiet",

@@ -67,6 +67,8 @@ export function Sheet({ onClose, isDirty, footer, children, ...titleBar }: Sheet
         handleComponent={SheetHandle}
         topInset={insets.top + 8}
         animationConfigs={SLIDE_TIMING}
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         enablePanDownToClose={!isDirty}
         keyboardBlurBehavior="restore"
         onChange={() => setHasOpened(true)}

@@ -18,7 +18,7 @@ export function Stepper(props: StepperProps): ReactNode {
   const { label, valueText, decreaseLabel, increaseLabel, onStep } = props;
   return (
     <Tile className="flex-row items-center rounded-[36px] p-1">
-      <RoundButton label={decreaseLabel} icon={Minus} onPress={() => onStep(-1)} />
+      <RoundButton label={decreaseLabel} tone="onTile" icon={Minus} onPress={() => onStep(-1)} />
       <View accessible aria-live="polite" className="flex-1 items-center px-1">
         <Text variant="figure" className="text-center">
           {valueText}
@@ -27,7 +27,7 @@ export function Stepper(props: StepperProps): ReactNode {
           {label}
         </Text>
       </View>
-      <RoundButton label={increaseLabel} icon={Plus} onPress={() => onStep(1)} />
+      <RoundButton label={increaseLabel} tone="onTile" icon={Plus} onPress={() => onStep(1)} />
     </Tile>
   );
 }

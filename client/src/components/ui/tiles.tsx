@@ -5,7 +5,7 @@ import { Text } from "./text";
 
 /** Translucent, so that a tile is one step lighter than either the ground or a sheet. */
 export const TILE_SURFACE = "bg-primary/[0.07]";
-export const FROSTED_SURFACE = "border border-primary/10 bg-sheet/90";
+export const FROSTED_SURFACE = "border border-primary/10 bg-sheet/95";
 
 /** Joins tiles with 4 pt seams inside one rounded outline. */
 export function TileGroup({ className, ...props }: ViewProps): ReactNode {

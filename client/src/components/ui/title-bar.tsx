@@ -16,7 +16,7 @@ export function TitleBar(props: TitleBarProps): ReactNode {
   return (
     <View className="min-h-16 flex-row items-center px-1">
       <View className={`${sideWidth} items-center`}>{leading}</View>
-      <View className="flex-1 py-2">
+      <View className="flex-1 gap-0.5 py-2.5">
         <Text role="heading" variant={size} numberOfLines={2} className="text-center">
           {title}
         </Text>

@@ -1,6 +1,6 @@
 import { getBearingDeg, getDistanceM } from "@/shared/domain/geo/geodesy";
 import type { Position } from "@/shared/interfaces/geo";
-import { useAppStore } from "./use-app-store";
+import { useFixPosition } from "./use-fix-position";
 
 export interface Course {
   distanceM: number;
@@ -12,7 +12,7 @@ export interface Course {
 
 /** The way from the live fix to `target`, or null without either. */
 export function useCourse(target: Position | undefined): Course | null {
-  const fix = useAppStore("location", (state) => state.fix);
+  const fix = useFixPosition("fix");
   if (!fix || !target) return null;
   const distanceM = getDistanceM(fix, target);
   return {

@@ -11,7 +11,7 @@ import { Notice } from "@/components/ui/notice";
 import { RoundButton } from "@/components/ui/round-button";
 import { Text } from "@/components/ui/text";
 import { findCachedCall } from "@/shared/domain/calls/library";
-import { joinDetails } from "@/shared/domain/format/details";
+import { joinDetails } from "@/shared/domain/format/text";
 import { useAppStore } from "@/shared/hooks/use-app-store";
 import { useIsScreenActive } from "@/shared/hooks/use-screen-resources";
 import { useApp } from "@/shared/providers/app.provider";

@@ -13,7 +13,7 @@ import {
   isCallLocked,
   SPECIES_LABELS,
 } from "@/shared/domain/calls/library";
-import { joinDetails } from "@/shared/domain/format/details";
+import { joinDetails } from "@/shared/domain/format/text";
 import { useAppStore } from "@/shared/hooks/use-app-store";
 import { useApp } from "@/shared/providers/app.provider";
 import { downloadCall, openCall, removeDownload } from "@/shared/stores/actions/call.actions";

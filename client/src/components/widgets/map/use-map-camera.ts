@@ -15,7 +15,9 @@ const MIN_FOLLOW_ZOOM = 13;
 /** GPS scatter inside this many points doesn't move the map. */
 const FOLLOW_TOLERANCE = 48;
 /** Keeps fitted points clear of the cards at the top and the buttons at the side. */
-const FIT_MARGIN = { top: 150, side: 64, bottom: 32 };
+const FIT_MARGIN = { top: 150, side: 48, bottom: 24 };
+/** About how much of the map's height an open sheet leaves in view. */
+const UNCOVERED_FRACTION = 0.36;
 
 interface MapCameraBinding {
   controller: RefObject<MapController | null>;
@@ -25,7 +27,7 @@ interface MapCameraBinding {
 
 /** Moves the map for focus requests and to follow the user, and saves where it was left. */
 export function useMapCamera(viewport: Size, controlsHeight: number): MapCameraBinding {
-  const { mapView, location, preferences } = useApp().stores;
+  const { mapView, location, preferences, sheet } = useApp().stores;
   const controller = useRef<MapController>(null);
   const saveTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const isReady = useIsScreenActive() && viewport.width > 0;
@@ -38,11 +40,13 @@ export function useMapCamera(viewport: Size, controlsHeight: number): MapCameraB
       left: FIT_MARGIN.side,
       top: FIT_MARGIN.top,
       right: viewport.width - FIT_MARGIN.side,
-      bottom: viewport.height - controlsHeight - FIT_MARGIN.bottom,
+      bottom: sheet.getState().sheet
+        ? viewport.height * UNCOVERED_FRACTION
+        : viewport.height - controlsHeight - FIT_MARGIN.bottom,
     });
     controller.current?.moveCamera(camera, MOVE_DURATION_MS);
     mapView.setState({ focusRequest: null });
-  }, [isReady, focusRequest, viewport, controlsHeight, mapView]);
+  }, [isReady, focusRequest, viewport, controlsHeight, mapView, sheet]);
 
   useEffect(() => {
     if (!isReady || !isFollowingUser) return;

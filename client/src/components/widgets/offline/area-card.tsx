@@ -9,7 +9,7 @@ import { RoundButton } from "@/components/ui/round-button";
 import { Text } from "@/components/ui/text";
 import { Tile } from "@/components/ui/tiles";
 import { MAP_TYPE_LABELS } from "@/components/widgets/map/map-types";
-import { joinDetails } from "@/shared/domain/format/details";
+import { joinDetails } from "@/shared/domain/format/text";
 import { formatBytes } from "@/shared/domain/format/numbers";
 import { formatDate } from "@/shared/domain/format/time";
 import type {
@@ -79,23 +79,24 @@ export function AreaCard({ area, onShow, className }: AreaCardProps): ReactNode 
       <View className="flex-row gap-2">
         <RoundButton
           label={`Delete ${area.name}`}
+          tone="onTile"
           icon={Trash}
           onPress={() => deleteArea(app, area)}
         />
         {isReady ? (
           <Button
             label="Show on map"
-            tone="secondary"
+            tone="onTile"
             icon={MapIcon}
             onPress={onShow}
             className="flex-1"
           />
         ) : (
           <>
-            <RoundButton label="Show on map" icon={MapIcon} onPress={onShow} />
+            <RoundButton label="Show on map" tone="onTile" icon={MapIcon} onPress={onShow} />
             <Button
               label={isRunning ? "Cancel" : "Resume"}
-              tone="secondary"
+              tone="onTile"
               onPress={() => runAreaCommand(app, isRunning ? "cancelArea" : "resumeArea", area.id)}
               className="flex-1"
             />

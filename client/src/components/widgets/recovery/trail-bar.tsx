@@ -5,7 +5,7 @@ import { Arrow } from "@/components/ui/arrow";
 import { Text } from "@/components/ui/text";
 import { FROSTED_SURFACE } from "@/components/ui/tiles";
 import { useTrailSummary } from "@/components/widgets/trails/use-trail-summary";
-import { joinDetails } from "@/shared/domain/format/details";
+import { joinDetails } from "@/shared/domain/format/text";
 import { formatDuration } from "@/shared/domain/format/time";
 import { getCompassPoint } from "@/shared/domain/geo/angles";
 import { findLastBlood } from "@/shared/domain/trails/trail-points";

@@ -5,7 +5,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { ListRow } from "@/components/ui/list-row";
 import { RoundButton } from "@/components/ui/round-button";
 import { TileList } from "@/components/ui/tile-list";
-import { joinDetails } from "@/shared/domain/format/details";
+import { joinDetails } from "@/shared/domain/format/text";
 import { formatDate } from "@/shared/domain/format/time";
 import { compareByCreatedAt } from "@/shared/domain/trails/trail-points";
 import { useAppStore } from "@/shared/hooks/use-app-store";

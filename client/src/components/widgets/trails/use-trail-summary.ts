@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { joinDetails } from "@/shared/domain/format/details";
+import { joinDetails } from "@/shared/domain/format/text";
 import { formatCount } from "@/shared/domain/format/numbers";
 import { getPathLengthM } from "@/shared/domain/geo/geodesy";
 import { useFormatter } from "@/shared/hooks/use-formatter";

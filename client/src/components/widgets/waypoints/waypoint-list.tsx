@@ -1,3 +1,4 @@
+import { isSameDay } from "date-fns/isSameDay";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Search from "lucide-react-native/icons/search";
 import { useDeferredValue, useMemo, useState, type ReactNode } from "react";
@@ -7,11 +8,13 @@ import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { TileList } from "@/components/ui/tile-list";
-import { joinDetails } from "@/shared/domain/format/details";
-import { formatDateTime } from "@/shared/domain/format/time";
+import { joinDetails } from "@/shared/domain/format/text";
+import { formatDate, formatTime } from "@/shared/domain/format/time";
 import { getCompassPoint } from "@/shared/domain/geo/angles";
 import { getBearingDeg, getDistanceM, sortByDistance } from "@/shared/domain/geo/geodesy";
-import { getPinLabel, getWaypointTitle, KIND_LABELS } from "@/shared/domain/waypoints/kinds";
+import { findById } from "@/shared/domain/records/records";
+import { getTrailPoints, isMiddleDot } from "@/shared/domain/trails/trail-points";
+import { getPinLabel, KIND_LABELS } from "@/shared/domain/waypoints/kinds";
 import { searchWaypoints } from "@/shared/domain/waypoints/search";
 import { useAppStore } from "@/shared/hooks/use-app-store";
 import { useMinute } from "@/shared/hooks/use-clock";
@@ -37,6 +40,7 @@ export function WaypointList({ onSelect }: { onSelect(waypoint: Waypoint): void 
   const { stores } = useApp();
   const nowMs = useMinute();
   const waypoints = useAppStore("records", (state) => state.waypoints);
+  const trails = useAppStore("records", (state) => state.trails);
   // Read once, so that rows don't change order under the thumb.
   const [fix] = useState(() => stores.location.getState().fix);
   const [origin] = useState(() => fix ?? stores.mapView.getState().camera.center);
@@ -44,6 +48,20 @@ export function WaypointList({ onSelect }: { onSelect(waypoint: Waypoint): void 
   const deferredQuery = useDeferredValue(query);
   const sorted = useMemo(() => sortByDistance(waypoints, origin), [waypoints, origin]);
   const matches = useMemo(() => searchWaypoints(sorted, deferredQuery), [sorted, deferredQuery]);
+
+  function describeRow(waypoint: Waypoint): { title: string; detail: string } {
+    const { kind, trailId, createdAt } = waypoint;
+    const label = getPinLabel(waypoint);
+    // Only a trail's newest blood is called last blood, so that it can be found in the list.
+    const kindLabel = isMiddleDot(waypoint, getTrailPoints(waypoints, trailId))
+      ? "Blood"
+      : KIND_LABELS[kind];
+    const time = isSameDay(createdAt, nowMs) ? formatTime(createdAt) : formatDate(createdAt);
+    return {
+      title: label || kindLabel,
+      detail: joinDetails(label ? kindLabel : findById(trails, trailId)?.name, time),
+    };
+  }
 
   if (waypoints.length === 0) {
     return (
@@ -64,11 +82,7 @@ export function WaypointList({ onSelect }: { onSelect(waypoint: Waypoint): void 
         emptyState={<EmptyState icon={Search} title="No match" message="Try a note or a kind." />}
         renderItem={(waypoint, className) => (
           <ListRow
-            title={getWaypointTitle(waypoint)}
-            detail={joinDetails(
-              getPinLabel(waypoint) && KIND_LABELS[waypoint.kind],
-              formatDateTime(waypoint.createdAt, nowMs),
-            )}
+            {...describeRow(waypoint)}
             leading={<KindIcon kind={waypoint.kind} />}
             trailing={fix && <DistanceLabel from={fix} to={waypoint} />}
             onPress={() => onSelect(waypoint)}

@@ -6,7 +6,7 @@ import { Badge } from "@/components/ui/badge";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { FROSTED_SURFACE } from "@/components/ui/tiles";
-import { joinDetails } from "@/shared/domain/format/details";
+import { joinDetails } from "@/shared/domain/format/text";
 import { formatTime } from "@/shared/domain/format/time";
 import { getCompassPoint } from "@/shared/domain/geo/angles";
 import { CARD_REFRESH_AGE_MS } from "@/shared/domain/weather/snapshots";

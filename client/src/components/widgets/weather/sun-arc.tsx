@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import Svg, { Circle, Line, Polyline } from "react-native-svg";
+import Svg, { Circle, Defs, Line, LinearGradient, Polyline, Stop } from "react-native-svg";
 import { clamp } from "@/shared/domain/math";
 import { useLayoutSize } from "@/shared/hooks/use-layout-size";
 import { colors } from "@/shared/theme";
@@ -45,7 +45,13 @@ export function SunArc({ dayFraction }: { dayFraction: number }): ReactNode {
             strokeWidth={1}
             strokeDasharray="1 5"
           />
-          <Polyline points={getArc(1)} stroke={colors.track} />
+          <Defs>
+            <LinearGradient id="daylight" x1="0" y1="0" x2="0" y2="1">
+              <Stop offset="0" stopColor={colors.accent} stopOpacity={isUp ? 0.25 : 0.12} />
+              <Stop offset="1" stopColor={colors.accent} stopOpacity={0} />
+            </LinearGradient>
+          </Defs>
+          <Polyline points={getArc(1)} stroke={colors.track} fill="url(#daylight)" />
           {isUp && <Polyline points={getArc(progress)} stroke={colors.accent} />}
           <Circle
             cx={sunX}

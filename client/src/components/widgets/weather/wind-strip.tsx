@@ -3,7 +3,7 @@ import CloudRain from "lucide-react-native/icons/cloud-rain";
 import type { ReactNode } from "react";
 import { Pressable, ScrollView, View } from "react-native";
 import { Text } from "@/components/ui/text";
-import { joinDetails } from "@/shared/domain/format/details";
+import { joinDetails } from "@/shared/domain/format/text";
 import { formatTime } from "@/shared/domain/format/time";
 import { isRainHour } from "@/shared/domain/weather/forecast";
 import { describeWind } from "@/shared/domain/weather/wind";

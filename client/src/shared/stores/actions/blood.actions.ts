@@ -56,6 +56,7 @@ export async function markBlood(app: AppContext): Promise<void> {
   const [waypoint] = change.waypoints;
   const mark = { waypoint, replacedDot, hasStartedTrail: !trail };
   services.system.playHaptic("success");
+  stores.mapView.setState({ isFollowingUser: true });
   if (!trail) stores.preferences.setState({ activeTrailId: waypoint.trailId });
   stores.toast.getState().showSuccess(`${KIND_LABELS[waypoint.kind]} marked`, {
     label: "Undo",

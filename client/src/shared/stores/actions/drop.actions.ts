@@ -57,6 +57,8 @@ export async function saveDrop(app: AppContext, draft: DropDraft, form: DropForm
 
   const [waypoint] = change.waypoints;
   services.system.playHaptic("success");
+  const isAtFix = waypoint.accuracyM > 0;
+  if (isAtFix) stores.mapView.setState({ isFollowingUser: true });
   if (waypoint.trailId) stores.preferences.setState({ activeTrailId: waypoint.trailId });
   if (waypoint.kind === "shot") {
     stores.sheet.getState().openSheet({ name: "startRecovery", waypointId: waypoint.id });

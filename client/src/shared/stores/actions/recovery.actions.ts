@@ -6,7 +6,7 @@ import type { Recovery, RecoveryTrail } from "@/shared/interfaces/trail";
 import type { Waypoint } from "@/shared/interfaces/waypoint";
 import type { AppContext } from "../app-context";
 import { commitRecords } from "./records.actions";
-import { activateTrail, focusMap } from "./trail.actions";
+import { activateTrail, focusMap, focusTrail } from "./trail.actions";
 
 export async function startRecovery(app: AppContext, shot: Waypoint): Promise<void> {
   const findOwnTrail = (): RecoveryTrail | undefined =>
@@ -98,8 +98,8 @@ export async function markFound(app: AppContext, trailId: string): Promise<void>
   if (!(await updateRecovery(app, trailId, { status: "found", found }))) return;
   services.system.playHaptic("success");
   stores.preferences.setState({ activeTrailId: null });
-  stores.mapView.setState({ focusedTrailId: trailId });
   stores.sheet.getState().openSheet({ name: "found", trailId });
+  focusTrail(app, trailId);
 }
 
 /** Takes back a mistaken "Found it". */

@@ -23,11 +23,12 @@ export function focusMap({ stores }: AppContext, positions: readonly Position[])
   stores.mapView.setState({ focusRequest: positions, isFollowingUser: false });
 }
 
-export function focusTrail(app: AppContext, trail: Trail): void {
-  const { waypoints } = app.stores.records.getState();
-  const ends = [findById(waypoints, trail.recovery?.shotWaypointId), trail.recovery?.found];
-  app.stores.mapView.setState({ focusedTrailId: trail.id });
-  focusMap(app, [...getTrailPoints(waypoints, trail.id), ...ends.flatMap((end) => end ?? [])]);
+export function focusTrail(app: AppContext, trailId: string): void {
+  const { waypoints, trails } = app.stores.records.getState();
+  const recovery = findById(trails, trailId)?.recovery;
+  const ends = [findById(waypoints, recovery?.shotWaypointId), recovery?.found];
+  app.stores.mapView.setState({ focusedTrailId: trailId });
+  focusMap(app, [...getTrailPoints(waypoints, trailId), ...ends.flatMap((end) => end ?? [])]);
 }
 
 /** Makes new blood and sign join this trail, and resumes its recovery if that was paused. */

@@ -1,7 +1,7 @@
 import type { Feature } from "geojson";
-import { useMemo, type ReactNode } from "react";
+import { useCallback, useMemo, type ReactNode } from "react";
 import { useShallow } from "zustand/react/shallow";
-import { truncateText } from "@/shared/domain/format/details";
+import { ellipsizeText } from "@/shared/domain/format/text";
 import { findNearest } from "@/shared/domain/geo/geodesy";
 import { createPoint } from "@/shared/domain/geo/shapes";
 import { findLastBlood, getTrailPoints, isMiddleDot } from "@/shared/domain/trails/trail-points";
@@ -54,14 +54,22 @@ const LAYERS = [
     type: "symbol",
     layout: {
       "icon-image": ["get", "kind"],
-      "icon-size": ["get", "size"],
+      "icon-size": [
+        "interpolate",
+        ["linear"],
+        ["zoom"],
+        13,
+        ["*", ["get", "size"], 0.65],
+        16,
+        ["get", "size"],
+      ],
       "icon-anchor": "bottom",
       "icon-allow-overlap": true,
       "text-field": ["get", "label"],
       "text-size": 14,
       "text-anchor": "left",
       "text-justify": "left",
-      "text-offset": [1.8, -2],
+      "text-offset": [1.7, -1.8],
       "text-optional": true,
     },
     paint: LABEL_PAINT,
@@ -83,7 +91,7 @@ function createFeature(group: PinGroup, waypoints: readonly Waypoint[]): Feature
     role: "pin",
     kind,
     size: IMAGE_SCALE * (isLastBlood ? LAST_BLOOD_SCALE : 1),
-    label: truncateText(getPinLabel(waypoint), MAX_LABEL_LENGTH),
+    label: ellipsizeText(getPinLabel(waypoint), MAX_LABEL_LENGTH),
   });
 }
 
@@ -109,16 +117,19 @@ export function PinSource({ isPressable }: { isPressable: boolean }): ReactNode 
     [groups, waypoints],
   );
 
-  function handlePress(featureIds: string[], position: Position): void {
-    const pressedGroups = groups.filter(([waypoint]) => featureIds.includes(waypoint.id));
-    const nearest = findNearest(
-      pressedGroups.map((group) => ({ ...group[0], group })),
-      position,
-    );
-    if (!nearest) return;
-    if (nearest.group.length > 1) focusMap(app, nearest.group);
-    else openWaypoint(app, nearest.group[0]);
-  }
+  const handlePress = useCallback(
+    (featureIds: string[], position: Position) => {
+      const pressedGroups = groups.filter(([waypoint]) => featureIds.includes(waypoint.id));
+      const nearest = findNearest(
+        pressedGroups.map((group) => ({ ...group[0], group })),
+        position,
+      );
+      if (!nearest) return;
+      if (nearest.group.length > 1) focusMap(app, nearest.group);
+      else openWaypoint(app, nearest.group[0]);
+    },
+    [app, groups],
+  );
 
   return (
     <MapSource

@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from "react";
 import { createPoint, createPolygon, getCircleVertices } from "@/shared/domain/geo/shapes";
 import { useAppStore } from "@/shared/hooks/use-app-store";
+import { useFixPosition } from "@/shared/hooks/use-fix-position";
 import { colors } from "@/shared/theme";
 import { defineLayer, IMAGE_SCALE } from "./layers";
 import { MapSource } from "./map-source";
@@ -37,7 +38,7 @@ const LAYERS = [
 
 /** A lost fix leaves a grey dot where the user last was. */
 export function PositionSource(): ReactNode {
-  const lastFix = useAppStore("location", (state) => state.lastFix);
+  const lastFix = useFixPosition("lastFix");
   const isLive = useAppStore("location", (state) => state.fix !== null);
   const headingDeg = useAppStore("compass", ({ heading }) =>
     heading?.isReliable ? Math.round(heading.degrees / HEADING_STEP_DEG) * HEADING_STEP_DEG : null,

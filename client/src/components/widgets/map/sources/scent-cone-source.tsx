@@ -3,7 +3,7 @@ import { useLostBlood } from "@/components/widgets/recovery/use-lost-blood";
 import { useCardWeather } from "@/components/widgets/weather/use-card-weather";
 import { createPolygon, getSectorVertices } from "@/shared/domain/geo/shapes";
 import { getScentCone } from "@/shared/domain/weather/wind";
-import { useAppStore } from "@/shared/hooks/use-app-store";
+import { useFixPosition } from "@/shared/hooks/use-fix-position";
 import { useIsPremium } from "@/shared/hooks/use-is-premium";
 
 import { colors } from "@/shared/theme";
@@ -26,7 +26,8 @@ export function ScentConeSource(): ReactNode {
   // In a lost-blood search the cone could be mistaken for the wedge.
   const isSearching = useLostBlood() !== null;
   const isShown = isPremium && !isSearching && forecast !== null && forecast.hours.length > 0;
-  const apex = useAppStore("location", ({ fix }) => (isShown ? (stand ?? fix) : null));
+  const fix = useFixPosition("fix");
+  const apex = isShown ? (stand ?? fix) : null;
 
   const features = useMemo(() => {
     const cone = shownConditions && getScentCone(shownConditions);
