@@ -32,6 +32,8 @@ function drawFiltered(
   const scratchSurface = Skia.Surface.MakeOffscreen(width, height);
   if (!scratchSurface) throw new Error(`Skia failed to allocate a ${width} x ${height} surface.`);
   try {
+    // Skia skips a draw whose shader the GPU driver rejects, which would freeze the last frame.
+    canvas.clear(Skia.Color("black"));
     drawLens(Skia, { program, frame, settings, canvas, scratchSurface });
   } finally {
     scratchSurface.dispose();

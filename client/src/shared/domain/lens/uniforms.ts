@@ -17,7 +17,8 @@ uniform float2 gridSize;
 uniform float redBoost;
 uniform float evidenceBonus;
 uniform float weightPerEvidence;
-uniform float3 markColor;
+uniform float maxWeight;
+uniform float2 markColor;
 uniform float redSaturation;
 uniform float groundSaturation;
 uniform float chromaDamping;
@@ -40,9 +41,9 @@ export function getUniformValues(grid: SkSize, settings: LensSettings): number[]
     redBoost,
     evidenceBonus: tuning.evidenceBonus + (redBoost - 1) * EVIDENCE_PER_BOOST,
     weightPerEvidence: tuning.weightPerEvidence,
+    maxWeight: Math.min(redBoost, 1),
     markRed: MARK_INTENSITY,
     markGreen: markColor === "yellow" ? YELLOW_GREEN_RATIO * MARK_INTENSITY : 0,
-    markBlue: 0,
     redSaturation: 1 + RED_SATURATION_GAIN * redBoost ** 2,
     groundSaturation: 1 + groundMuting * (tuning.groundSaturation - 1),
     chromaDamping: groundMuting * MAX_CHROMA_DAMPING,

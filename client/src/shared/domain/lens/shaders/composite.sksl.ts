@@ -19,7 +19,7 @@ const float WEIGHT_PER_PURITY = 32;
 const float NEAR_MISS_RANGE = 2.2;
 const float NEAR_MISS_WEIGHT = 0.3;
 // The frame's purest reds keep their color, so that a drop without a mark is not hidden.
-const float2 RED_PURITY_RANGE = float2(-0.45, -0.3);
+const float2 RED_PURITY_RANGE = float2(-0.25, -0.1);
 const float RED_PURITY_PER_BOOST = 0.1;
 
 half4 main(float2 position) {
@@ -47,10 +47,10 @@ ${ADJUSTMENT_SCALE_SKSL}
 
 // Glare and deep shadow outside this range of their surround's luma would compete with the marks.
 const float2 DETAIL_RANGE = float2(-0.28, 0.27);
-// At full weight a mark multiplies R, G and B by these factors, then adds markColor.
+// At full weight a mark multiplies R, G and B by these factors, then adds markColor to R and G.
 const float3 MARK_MULTIPLIER = float3(1.15, 0.1, 0.1);
 // Adding a little light would blend a dark drop into pale leaves, so a faint mark adds none.
-const float3 MARK_COLOR_START = float3(0.28, 0.2, 0);
+const float2 MARK_COLOR_START = float2(0.28, 0.2);
 
 half4 main(float2 position) {
   float3 color = frame.eval(position + denoiseRadius).rgb;
@@ -69,9 +69,9 @@ half4 main(float2 position) {
   // The gamma curve's share falls from all at black to none at white.
   color = mix(pow(luma, darkExponent), luma, luma) + brightnessShift + chroma;
 
-  float weight = min(min(adjustment.x, 1) * redBoost, 1);
+  float weight = min(adjustment.x * redBoost, maxWeight);
   color *= 1 + weight * (MARK_MULTIPLIER - 1);
-  color += markColor * max(weight - MARK_COLOR_START, 0);
+  color.rg += markColor * max(weight - MARK_COLOR_START, 0);
   return half4(saturate(color), 1);
 }
 `;
