@@ -2,7 +2,7 @@ const path = require("node:path");
 const { CARD_RADIUS, colors, fontFamilies, typeScale } = require("./src/shared/theme.ts");
 
 const fontSize = Object.fromEntries(
-  Object.entries(typeScale).map(([name, [size, lineHeight]]) => [
+  Object.entries(typeScale).map(([name, { size, lineHeight }]) => [
     name,
     [`${size}px`, `${lineHeight}px`],
   ]),

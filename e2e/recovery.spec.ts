@@ -115,3 +115,20 @@ test("ground walked on another tab is shaded too", async ({ app, page }) => {
   await expect.poll(() => getDrawnFeatures(page, "searched-open")).not.toEqual([]);
   await app.checkScreen("recovery-lost-blood");
 });
+
+test("at the free limit with no dot yet, the Paywall leads to the waypoint list", async ({
+  app,
+}) => {
+  await app.open({ scenario: "free-limit" });
+  await app.openList("Waypoints");
+  await app.tap(/^Opening day/);
+  await app.tap("Start recovery");
+  await expect(app.getSheet()).toContainText("0 free slots left");
+  await app.tap("Start recovery");
+  await app.tap("Skip");
+  await app.tap("Skip the wait");
+  await app.tap("Blood");
+  await app.checkScreen("paywall-short-trail");
+  await app.tap("Free a slot");
+  await expect(app.getText("10 saved")).toBeVisible();
+});

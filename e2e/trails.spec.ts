@@ -1,5 +1,5 @@
 import { expect, test } from "./support/fixtures";
-import { getDrawnFeatures, getSourceFeatures } from "./support/map";
+import { getCamera, getDrawnFeatures, getSourceFeatures, waitForMapIdle } from "./support/map";
 
 const LONGEST_NAME = "The wide ten-point from the north ridges";
 
@@ -20,6 +20,8 @@ test("acceptance 4, trail length: two points 120 m apart are linked", async ({ a
   expect(line.geometry.coordinates).toEqual(
     pins.map(({ geometry }) => geometry.coordinates.map((degrees) => expect.closeTo(degrees, 8))),
   );
+  await waitForMapIdle(page);
+  expect((await getCamera(page)).lon).toBeCloseTo(-91.45047, 5);
   await app.checkScreen("map-trail");
 });
 

@@ -105,7 +105,7 @@ test("each kind of missing location access has its own explanation", async ({ ap
   const titles = {
     requestable: "Use your location?",
     denied: "Location is blocked",
-    approximate: "Location is only approximate",
+    approximate: "Location is approximate",
     disabled: "Location is switched off",
   };
   for (const [access, title] of Object.entries(titles)) {

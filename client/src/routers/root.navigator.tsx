@@ -8,6 +8,7 @@ import { NewAreaScreen } from "@/components/screens/new-area.screen";
 import { OfflineAreasScreen } from "@/components/screens/offline-areas.screen";
 import { RecordsScreen } from "@/components/screens/records.screen";
 import { CrashBoundary } from "@/components/ui/crash-boundary";
+import { useAppStore } from "@/shared/hooks/use-app-store";
 import { colors } from "@/shared/theme";
 import type { RootStackParams } from "./routes";
 import { TabsNavigator } from "./tabs.navigator";
@@ -20,8 +21,13 @@ const NAVIGATION_THEME = {
 };
 
 export function RootNavigator(): ReactNode {
+  const hideToast = useAppStore("toast", (state) => state.hideToast);
   return (
-    <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      onStateChange={hideToast}
+      theme={NAVIGATION_THEME}
+      documentTitle={{ enabled: false }}
+    >
       <OverlayHost>
         <Stack.Navigator
           screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}

@@ -38,7 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             className="h-[67px] flex-1 items-center justify-center gap-1 active:opacity-60"
           >
             <Icon color={color} />
-            <Text variant="caption" style={{ color }}>
+            <Text variant="compact" style={{ color }}>
               {name}
             </Text>
           </Pressable>

@@ -29,17 +29,17 @@ export const fontFamilies = {
   strong: "Onest_600SemiBold",
 } as const;
 
-/** Font size and line height, in points. */
+/** In points. `maxScale` caps the phone's text size setting; large styles need less of it. */
 export const typeScale = {
-  caption: [13, 17],
-  detail: [14, 19],
-  body: [16, 22],
-  label: [17, 22],
-  figure: [20, 26],
-  title: [22, 28],
-  hero: [52, 62],
+  compact: { size: 13, lineHeight: 17, maxScale: 1.15 },
+  caption: { size: 13, lineHeight: 17, maxScale: 1.3 },
+  detail: { size: 14, lineHeight: 19, maxScale: 1.3 },
+  body: { size: 16, lineHeight: 22, maxScale: 1.3 },
+  label: { size: 17, lineHeight: 22, maxScale: 1.3 },
+  figure: { size: 20, lineHeight: 26, maxScale: 1.1 },
+  title: { size: 22, lineHeight: 28, maxScale: 1.1 },
+  hero: { size: 48, lineHeight: 58, maxScale: 1 },
 } as const;
 
 export const TOUCH_TARGET_SIZE = 64;
 export const CARD_RADIUS = 30;
-export const MAX_FONT_SCALE = 1.3;

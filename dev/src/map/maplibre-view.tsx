@@ -21,7 +21,7 @@ const ATTRIBUTION_STYLE: CSSProperties = {
   position: "absolute",
   left: 16,
   color: colors.quiet,
-  font: `${typeScale.caption[0]}px ${fontFamilies.regular}`,
+  font: `${typeScale.caption.size}px ${fontFamilies.regular}`,
   textShadow: `0 0 2px ${colors.ground}, 0 0 4px ${colors.ground}`,
   pointerEvents: "none",
 };
@@ -84,7 +84,8 @@ export function MapLibreView({ ref, ...props }: MapViewProps): ReactElement {
     ref,
     () => ({
       moveCamera(camera, durationMs) {
-        mapRef.current?.easeTo({ ...toCameraOptions(camera), duration: durationMs });
+        // A map that was hidden until this render still has its fallback size.
+        mapRef.current?.resize().easeTo({ ...toCameraOptions(camera), duration: durationMs });
       },
     }),
     [],

@@ -13,7 +13,19 @@ const POINTS_PER_TRAIL = 8;
 /** Sets the density: 10 waypoints span a screen, and 10,000 a hunting district. */
 const RADIUS_PER_WAYPOINT_M = 55;
 const LOOSE_KINDS: WaypointKind[] = ["stand", "game_crossing", "vehicle", "game_crossing", "shot"];
-const PLACE_NAMES = ["Oak flat", "Fence gap", "North gate", "Saddle", "Cedar edge", "Creek bend"];
+/** Two for each of LOOSE_KINDS, in the same order. */
+const PLACE_NAMES = [
+  "Oak flat",
+  "Fence gap",
+  "North gate",
+  "Saddle",
+  "Opening day",
+  "Creek bend",
+  "Ford",
+  "Pull-off",
+  "Cedar edge",
+  "Late doe",
+];
 
 export function getOffsetPosition(eastM: number, northM: number): Position {
   return getDestination(getDestination(HOME_POSITION, northM, 0), eastM, 90);

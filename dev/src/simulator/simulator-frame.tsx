@@ -8,11 +8,11 @@ import { simulator } from "./simulator";
 
 /** Stands in for the phone's text size setting. */
 function TextScaleStyle(): ReactNode {
-  const scale = useStore(simulator.phone, (state) => state.textScale);
-  const rules = Object.entries(typeScale).map(
-    ([name, [size, lineHeight]]) =>
-      `.phone .text-${name} { font-size: ${size * scale}px; line-height: ${lineHeight * scale}px }`,
-  );
+  const textScale = useStore(simulator.phone, (state) => state.textScale);
+  const rules = Object.entries(typeScale).map(([name, { size, lineHeight, maxScale }]) => {
+    const scale = Math.min(textScale, maxScale);
+    return `.phone .text-${name} { font-size: ${size * scale}px; line-height: ${lineHeight * scale}px }`;
+  });
   return <style>{rules.join("\n")}</style>;
 }
 

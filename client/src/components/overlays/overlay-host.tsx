@@ -40,8 +40,13 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const fixWait = useAppStore("fixRequest", (state) => state.wait);
   const paywallReason = useAppStore("paywall", (state) => state.request);
   const dialog = useAppStore("dialog", (state) => state.request);
-  const toast = useAppStore("toast", (state) => state.toast);
+  const { toast, hideToast } = useAppStore("toast", (state) => state);
   const topOverlayName = dialog?.title ?? paywallReason ?? (fixWait ? "fix" : sheet?.name);
+
+  // An earlier toast would cover the new overlay's controls.
+  useEffect(() => {
+    if (topOverlayName) hideToast();
+  }, [topOverlayName, hideToast]);
 
   return (
     <>

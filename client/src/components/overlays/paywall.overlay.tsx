@@ -5,6 +5,7 @@ import appIcon from "@/assets/icon.png";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
+import { FreeChoice } from "@/components/widgets/paywall/free-choice";
 import { PlanOffer } from "@/components/widgets/paywall/plan-offer";
 import { PremiumFeatures } from "@/components/widgets/paywall/premium-features";
 import { useRestore } from "@/shared/api/hooks/use-billing";
@@ -21,6 +22,7 @@ const LIMIT_MESSAGE = `All ${FREE_WAYPOINT_LIMIT} free waypoints are in use. Del
 const REASON_MESSAGES: Record<PaywallReason, string> = {
   waypoint_limit: LIMIT_MESSAGE,
   trail_limit: LIMIT_MESSAGE,
+  short_trail_limit: LIMIT_MESSAGE,
   import: `This file would pass the ${FREE_WAYPOINT_LIMIT} free waypoints. Deleting one frees a slot.`,
   lens: "The other presets and the sliders are part of Premium.",
   calls: "This call is part of the Premium library.",
@@ -33,8 +35,8 @@ export function PaywallOverlay({ reason }: { reason: PaywallReason }): ReactNode
   const insets = useSafeAreaInsets();
   const isPremium = useIsPremium();
   const restore = useRestore();
-  const canReplaceDot = reason === "trail_limit";
-  const hasRoomForEmblem = useWindowDimensions().height >= MIN_HEIGHT_FOR_EMBLEM && !canReplaceDot;
+  const isOnTrail = reason === "trail_limit" || reason === "short_trail_limit";
+  const hasRoomForEmblem = useWindowDimensions().height >= MIN_HEIGHT_FOR_EMBLEM && !isOnTrail;
   useBackButton(() => submitAnswer(null));
   useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
@@ -62,17 +64,10 @@ export function PaywallOverlay({ reason }: { reason: PaywallReason }): ReactNode
             {REASON_MESSAGES[reason]}
           </Text>
         </View>
-        {canReplaceDot && (
-          <View className="gap-2 pb-3">
-            <Button label="Mark this spot for free" onPress={() => submitAnswer("replace_dot")} />
-            <Text variant="detail" className="px-4 text-center">
-              It takes the slot of this trail’s oldest middle dot.
-            </Text>
-          </View>
-        )}
+        {isOnTrail && <FreeChoice canReplaceDot={reason === "trail_limit"} />}
         <PremiumFeatures />
         {services.billing ? (
-          <PlanOffer billing={services.billing} tone={canReplaceDot ? "secondary" : "primary"} />
+          <PlanOffer billing={services.billing} tone={isOnTrail ? "secondary" : "primary"} />
         ) : (
           <Notice text="Plans aren’t available in this build." />
         )}

@@ -65,8 +65,7 @@ export function MapScreen(): ReactNode {
           {isPremium ? <MapWeatherCard /> : <FreeCounter />}
           {!isOnline && <OfflineBanner />}
           {trackedTrail && <RecoveryNotice trail={trackedTrail} />}
-          <View pointerEvents="box-none" className="flex-1 items-start justify-end gap-2">
-            <FirstRunHint />
+          <View pointerEvents="box-none" className="flex-1 items-start justify-end">
             {hasMap && <MapScale />}
           </View>
         </View>
@@ -91,6 +90,7 @@ export function MapScreen(): ReactNode {
         className="gap-2 px-3 pb-3 pt-2"
         onLayout={handleControlsLayout}
       >
+        <FirstRunHint />
         {activeTrail && <TrailBar trail={activeTrail} />}
         <MapActionRow />
       </View>

@@ -1,7 +1,7 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import type { ReactNode } from "react";
 import { TextInput, View, type TextStyle } from "react-native";
-import { colors, fontFamilies, MAX_FONT_SCALE, TOUCH_TARGET_SIZE, typeScale } from "@/shared/theme";
+import { colors, fontFamilies, TOUCH_TARGET_SIZE, typeScale } from "@/shared/theme";
 import { Text } from "./text";
 
 interface TextFieldProps {
@@ -26,7 +26,7 @@ const INPUT_STYLE: TextStyle = {
   borderRadius: 24,
   color: colors.primary,
   fontFamily: fontFamilies.regular,
-  fontSize: typeScale.label[0],
+  fontSize: typeScale.label.size,
   outlineStyle: "solid",
   outlineWidth: 0,
 };
@@ -46,7 +46,7 @@ export function TextField(props: TextFieldProps): ReactNode {
           placeholderTextColor={colors.quiet}
           selectionColor={colors.accent}
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={typeScale.label.maxScale}
           value={value}
           onChangeText={onChange}
           maxLength={maxLength}

@@ -1,7 +1,7 @@
 import { cva, type VariantProps } from "class-variance-authority";
 import type { ReactNode } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
-import { MAX_FONT_SCALE } from "@/shared/theme";
+import { typeScale } from "@/shared/theme";
 import { mergeClasses } from "./merge-classes";
 
 const textStyles = cva("text-primary", {
@@ -17,19 +17,19 @@ const textStyles = cva("text-primary", {
       detail: "font-regular text-detail text-quiet",
       tag: "font-strong text-detail",
       caption: "font-regular text-caption text-quiet",
+      compact: "font-strong text-compact",
     },
   },
   defaultVariants: { variant: "body" },
 });
 
-export type TextProps = NativeTextProps & VariantProps<typeof textStyles>;
+function getMaxScale(classes: string): number | undefined {
+  return Object.entries(typeScale).find(([name]) => classes.includes(`text-${name}`))?.[1].maxScale;
+}
+
+type TextProps = NativeTextProps & VariantProps<typeof textStyles>;
 
 export function Text({ variant, className, ...props }: TextProps): ReactNode {
-  return (
-    <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      className={mergeClasses(textStyles({ variant }), className)}
-      {...props}
-    />
-  );
+  const classes = mergeClasses(textStyles({ variant }), className);
+  return <NativeText maxFontSizeMultiplier={getMaxScale(classes)} className={classes} {...props} />;
 }

@@ -27,9 +27,9 @@ export function createPromptStore<Request, Answer>(): StoreApi<PromptState<Reque
   }));
 }
 
-/** "trail_limit" is the waypoint limit on a trail that has a dot to give up. */
+/** Marking blood at the limit is "trail_limit", or "short_trail_limit" with no dot to give up. */
 export type PaywallReason =
-  "waypoint_limit" | "trail_limit" | "import" | "lens" | "calls" | "settings";
+  "waypoint_limit" | "trail_limit" | "short_trail_limit" | "import" | "lens" | "calls" | "settings";
 export type PaywallAnswer = "unlocked" | "replace_dot";
 
 export interface DialogChoice {

@@ -15,18 +15,18 @@ export function FirstRunHint(): ReactNode {
   if (hasRecords) return null;
 
   return (
-    <View className={`${FROSTED_SURFACE} self-stretch overflow-hidden rounded-card`}>
-      <View className="gap-1 px-5 pb-3 pt-4">
+    <View className={`${FROSTED_SURFACE} flex-row overflow-hidden rounded-card`}>
+      <View className="flex-1 justify-center gap-0.5 py-3 pl-5 pr-2">
         <Text variant="label">Mark your first spot</Text>
         <Text variant="detail">Tap Drop to mark where you stand, or long-press the map.</Text>
       </View>
       <Pressable
         role="button"
         onPress={() => preferences.setState({ units: isMetric ? "imperial" : "metric" })}
-        className="min-h-16 justify-center bg-primary/5 px-5 active:opacity-70"
+        className="w-24 justify-center bg-primary/5 px-1 active:opacity-70"
       >
-        <Text variant="label" className="text-body text-accent">
-          {isMetric ? "Use yards and °F" : "Use metres and °C"}
+        <Text variant="compact" className="text-center text-accent">
+          {isMetric ? "Use yards\nand °F" : "Use metres\nand °C"}
         </Text>
       </Pressable>
     </View>

@@ -16,7 +16,7 @@ export const ACCESS_MESSAGES: Record<MissingAccess, { title: string; message: st
     message: "Allow location for Spoorlight in the phone’s settings.",
   },
   approximate: {
-    title: "Location is only approximate",
+    title: "Location is approximate",
     message: "That can be miles out. Turn on precise location for Spoorlight.",
   },
   disabled: {

@@ -31,7 +31,7 @@ export function LostBloodButton({ trailId }: { trailId: string }): ReactNode {
         isOn && "border-2 border-accent bg-accent-dim",
       )}
     >
-      <Text variant="tag" className={`text-center ${isOn ? "text-accent" : ""}`}>
+      <Text variant="compact" className={`text-center ${isOn ? "text-accent" : ""}`}>
         {"Lost\nblood"}
       </Text>
     </Pressable>

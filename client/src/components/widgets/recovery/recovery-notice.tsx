@@ -17,8 +17,8 @@ export function RecoveryNotice({ trail }: { trail: RecoveryTrail }): ReactNode {
   if (lostBlood) {
     const text =
       lostBlood.travelBearingDeg === null
-        ? "Too short to show a direction. Circle out."
-        : `It was heading ${getCompassPoint(lostBlood.travelBearingDeg)}. Try the wedge first.`;
+        ? "No direction yet. Circle out."
+        : `It was heading ${getCompassPoint(lostBlood.travelBearingDeg)}`;
     return <Notice icon={Radar} color="accent" text={text} className="max-w-full self-start" />;
   }
   if (!wait) return null;

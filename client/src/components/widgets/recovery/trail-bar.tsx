@@ -18,6 +18,8 @@ import type { Position } from "@/shared/interfaces/geo";
 import type { Trail } from "@/shared/interfaces/trail";
 import { colors } from "@/shared/theme";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 /** Without a reliable compass it names the direction instead of pointing. */
 function LastBloodCourse({ lastBlood }: { lastBlood: Position }): ReactNode {
   const course = useCourse(lastBlood);
@@ -70,7 +72,9 @@ export function TrailBar({ trail }: { trail: Trail }): ReactNode {
             <ChevronUp size={18} color={colors.quiet} />
           </View>
         </View>
-        <Text variant="detail">{joinDetails(summary, elapsed)}</Text>
+        <Text variant="detail">
+          {joinDetails(summary, elapsed.replaceAll(" ", NO_BREAK_SPACE))}
+        </Text>
       </View>
       {lastBlood && <LastBloodCourse lastBlood={lastBlood} />}
     </Pressable>

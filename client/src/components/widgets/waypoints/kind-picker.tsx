@@ -33,7 +33,7 @@ export function KindPicker({
         style={isSelected ? { backgroundColor: KIND_STYLES[kind].color } : undefined}
       >
         <KindIcon kind={kind} size={34} color={isSelected ? colors.ground : undefined} />
-        <Text variant="tag" className={`text-center ${isSelected ? "text-ground" : ""}`}>
+        <Text variant="compact" className={`px-1 text-center ${isSelected ? "text-ground" : ""}`}>
           {KIND_LABELS[kind]}
         </Text>
       </Pressable>

@@ -37,7 +37,7 @@ export async function markBlood(app: AppContext): Promise<void> {
   let replacedDot: Waypoint | undefined;
   if (!canAddWaypoints(app, 1)) {
     const dot = findReplaceableDot(getTrailPoints(stores.records.getState().waypoints, trail?.id));
-    const answer = await openPaywall(app, dot ? "trail_limit" : "waypoint_limit");
+    const answer = await openPaywall(app, dot ? "trail_limit" : "short_trail_limit");
     if (!answer) return;
     if (answer === "replace_dot") replacedDot = dot;
   }

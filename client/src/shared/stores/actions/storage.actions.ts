@@ -21,15 +21,19 @@ async function deleteEverything({ stores, database }: AppContext): Promise<void>
 /** Leaves a fresh install, except for the subscription. */
 export async function clearAllData(app: AppContext): Promise<void> {
   const { records, offlineAreas, callDownloads, toast } = app.stores;
-  const counts = [
-    formatCount(records.getState().waypoints.length, "waypoint"),
-    formatCount(records.getState().trails.length, "trail"),
-    formatCount(offlineAreas.getState().areas.length, "offline area"),
-    formatCount(callDownloads.getState().cachedCalls.length, "downloaded call"),
-  ];
+  const countsByNoun = {
+    waypoint: records.getState().waypoints.length,
+    trail: records.getState().trails.length,
+    "offline area": offlineAreas.getState().areas.length,
+    "downloaded call": callDownloads.getState().cachedCalls.length,
+  };
+  const losses = Object.entries(countsByNoun)
+    .filter(([, count]) => count > 0)
+    .map(([noun, count]) => formatCount(count, noun))
+    .concat("saved weather");
   const isConfirmed = await confirmLoss(app, {
     title: "Clear all data?",
-    message: `This deletes ${counts.join(", ")}, saved weather and your settings for good. Your subscription stays.`,
+    message: `This deletes ${losses.join(", ")}, saved weather and your settings for good. Your subscription stays.`,
     confirmLabel: "Clear everything",
   });
   if (!isConfirmed) return;

@@ -5,7 +5,6 @@ import type { AppContext } from "../app-context";
 import type { PaywallAnswer, PaywallReason } from "../prompt.store";
 
 export function openPaywall(app: AppContext, reason: PaywallReason): Promise<PaywallAnswer | null> {
-  app.stores.toast.getState().hideToast();
   return app.stores.paywall.getState().requestAnswer(reason);
 }
 

@@ -3,7 +3,9 @@ import { useCallback, useMemo, type ReactNode } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { ellipsizeText } from "@/shared/domain/format/text";
 import { findNearest } from "@/shared/domain/geo/geodesy";
+import { fromWorldPoint } from "@/shared/domain/geo/mercator";
 import { createPoint } from "@/shared/domain/geo/shapes";
+import { getExtent, projectPath } from "@/shared/domain/geo/viewport";
 import { findLastBlood, getTrailPoints, isMiddleDot } from "@/shared/domain/trails/trail-points";
 import { getPinLabel } from "@/shared/domain/waypoints/kinds";
 import {
@@ -79,8 +81,10 @@ const LAYERS = [
 function createFeature(group: PinGroup, waypoints: readonly Waypoint[]): Feature {
   const [waypoint] = group;
   const { id, kind } = waypoint;
-  if (group.length > 1)
-    return createPoint(waypoint, { id, role: "group", label: `${group.length}` });
+  if (group.length > 1) {
+    const center = fromWorldPoint(getExtent(projectPath(group)).center);
+    return createPoint(center, { id, role: "group", label: `${group.length}` });
+  }
 
   const points = getTrailPoints(waypoints, waypoint.trailId);
   if (isMiddleDot(waypoint, points)) return createPoint(waypoint, { id, role: "dot" });
