@@ -109,7 +109,7 @@ test("a frozen picture, a failed shader and a missing camera are each reported",
   await app.open({ camera: STILL_CAMERA });
   await openLens(app);
   await app.simulate("camera", { fault: "stall" });
-  await expect(app.getText("The picture froze")).toBeVisible();
+  await expect(app.getText("No live picture")).toBeVisible();
   await app.checkScreen("lens-stalled");
   await app.simulate("camera", { fault: "shader" });
   await expect(app.getText("The filter failed")).toBeVisible();

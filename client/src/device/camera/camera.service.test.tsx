@@ -139,6 +139,17 @@ describe("frames", () => {
     expect(view.onFrame).toHaveBeenCalledTimes(1);
   });
 
+  it.each([
+    ["stops while the picture stays the same", "up", 1],
+    ["continues while the picture changes", "right", 2],
+  ])("has a heartbeat that %s", async (_description, secondOrientation, expectedCount) => {
+    const view = await renderLensView();
+    processFrame("up");
+    jest.spyOn(performance, "now").mockReturnValue(performance.now() + 1000);
+    processFrame(secondOrientation);
+    expect(view.onFrame).toHaveBeenCalledTimes(expectedCount);
+  });
+
   it("sends no heartbeat for a frame whose texture fails", async () => {
     const view = await renderLensView();
     jest.spyOn(console, "error").mockImplementation();

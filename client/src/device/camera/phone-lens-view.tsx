@@ -5,6 +5,7 @@ import { SkiaCamera } from "react-native-vision-camera-skia";
 import type { LensViewProps } from "@/shared/interfaces/services/camera";
 import { useCameraProps } from "./use-camera-props";
 import { useFrameWorklet } from "./use-frame-worklet";
+import { usePictureHeartbeat } from "./use-picture-heartbeat";
 
 interface PreviewProps extends LensViewProps {
   device: CameraDevice;
@@ -12,9 +13,11 @@ interface PreviewProps extends LensViewProps {
 
 function SkiaPreview({ device, ...props }: PreviewProps): ReactElement {
   const cameraProps = useCameraProps(device, props);
-  const processFrame = useFrameWorklet(props);
+  const [camera, handleHeartbeat] = usePictureHeartbeat(props.onFrame);
+  const processFrame = useFrameWorklet({ ...props, onFrame: handleHeartbeat });
   return (
     <SkiaCamera
+      ref={camera}
       {...cameraProps}
       style={StyleSheet.absoluteFill}
       onFrame={processFrame}

@@ -4,7 +4,6 @@ export const LENS_PRESETS = ["blood", "low_light", "high_contrast"] as const;
 export type LensPreset = (typeof LENS_PRESETS)[number];
 
 export const MARK_COLORS = ["red", "yellow"] as const;
-export type MarkColor = (typeof MARK_COLORS)[number];
 
 export const LENS_SLIDER_RANGES = {
   redBoost: { min: 0, max: 2 },

@@ -16,7 +16,10 @@ const MESSAGES: Record<LensProblemKind, { title: string; message: string }> = {
     title: "The filter failed",
     message: "The plain preview and torch may still work.",
   },
-  stalled: { title: "The picture froze", message: "It is hidden until the camera is live again." },
+  stalled: {
+    title: "No live picture",
+    message: "It froze or is all black. In the dark, try the torch.",
+  },
 };
 
 interface LensProblemProps {
