@@ -1,8 +1,8 @@
-import { HOME_POSITION } from "../dev/src/scenarios/home-position";
+import { CENTRAL_TIME_HOME } from "../dev/src/scenarios/home-position";
 import { expect, test } from "./support/fixtures";
 import { moveMap, readPixels, waitForMapIdle } from "./support/map";
 
-const HOME = [HOME_POSITION.lon, HOME_POSITION.lat];
+const HOME = [CENTRAL_TIME_HOME.lon, CENTRAL_TIME_HOME.lat];
 const UNCOVERED_MAP_AREA = { x: 170, y: 100, width: 100, height: 100 };
 
 test.use({ expectsFailedRequests: true });

@@ -1,4 +1,4 @@
-import { HOME_POSITION } from "../dev/src/scenarios/home-position";
+import { CENTRAL_TIME_HOME } from "../dev/src/scenarios/home-position";
 import { expect, test } from "./support/fixtures";
 import {
   countPinRebuilds,
@@ -36,7 +36,7 @@ test("acceptance 2, dropping a waypoint: a stand appears at the fix with ±8 m",
 
   await expect.poll(() => getDrawnFeatures(page, "pin-symbol")).toMatchObject([{ kind: "stand" }]);
   await app.waitForTapGuard();
-  await tapMapAt(page, HOME_POSITION);
+  await tapMapAt(page, CENTRAL_TIME_HOME);
   await expect(app.getSheet()).toContainText("44.12050, -91.45100");
   await expect(app.getSheet()).toContainText("±8 m");
   await app.checkScreen("waypoint-stand");
@@ -161,7 +161,7 @@ test("the waypoint list is searchable and sorted nearest first", async ({ app, p
 
 test("10,000 waypoints are drawn as counted groups when zoomed out", async ({ app, page }) => {
   await app.open({ scenario: "ten-thousand" });
-  await moveMap(page, { center: [HOME_POSITION.lon, HOME_POSITION.lat], zoom: 11 });
+  await moveMap(page, { center: [CENTRAL_TIME_HOME.lon, CENTRAL_TIME_HOME.lat], zoom: 11 });
   await expect
     .poll(async () => (await getDrawnFeatures(page, "group-circle")).length)
     .toBeGreaterThan(10);

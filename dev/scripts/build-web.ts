@@ -1,3 +1,5 @@
 import { spawnExpo } from "./spawn-expo";
 
-spawnExpo(["export", "--platform", "web"]).on("exit", (exitCode) => process.exit(exitCode ?? 1));
+const expo = spawnExpo(["export", "--platform", "web"]);
+expo.stdout?.pipe(process.stdout);
+expo.on("close", (exitCode) => process.exit(exitCode ?? 1));

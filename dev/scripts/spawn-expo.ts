@@ -21,6 +21,6 @@ export function spawnExpo(args: string[], environment: Record<string, string> = 
   return spawn(process.execPath, [require.resolve("expo/bin/cli"), ...args], {
     cwd: DEV_DIRECTORY,
     env: { ...process.env, ...OFFLINE_ENVIRONMENT, ...environment },
-    stdio: ["ignore", "inherit", "inherit"],
+    stdio: ["ignore", "pipe", "inherit"],
   });
 }

@@ -41,8 +41,12 @@ async function startDev(): Promise<void> {
   process.on("exit", () => metro.kill());
   for (const signal of ["SIGINT", "SIGTERM"] as const) process.on(signal, () => metro.kill(signal));
 
+  console.log("Building Spoorlight. The first run takes a minute or two.");
+  // Discards Expo's start-up lines, which name Metro's own port, where there is no API.
+  metro.stdout?.resume();
   const bundlePrepared = prepareBundle(metroUrl);
   await bundlePrepared;
+  metro.stdout?.pipe(process.stdout);
   console.log(`\nSpoorlight is running at ${origin}`);
   console.log(`A hunt in progress:      ${origin}/?scenario=sample-hunt\n`);
 }

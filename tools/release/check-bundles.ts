@@ -7,16 +7,24 @@ const CLIENT_DIRECTORY = path.join(__dirname, "../../client");
 const OUTPUT_DIRECTORY = path.join(CLIENT_DIRECTORY, "dist");
 const MAX_BYTECODE_BYTES = 7_000_000;
 
+interface SourceMap {
+  sources: string[];
+  sourcesContent: string[];
+}
+
 function readJson<Content>(filePath: string): Content {
   return JSON.parse(readFileSync(filePath, "utf8")) as Content;
 }
 
 function checkBundle(platform: string, bundlePath: string): void {
-  const { sources } = readJson<{ sources: string[] }>(`${bundlePath}.map`);
+  const { sources, sourcesContent } = readJson<SourceMap>(`${bundlePath}.map`);
   // Proves the form of the paths, without which the next check could never fail.
   assert(sources.includes("/client/src/index.ts"), `The ${platform} source map lacks the entry`);
   const devSources = sources.filter((source) => /^\/(dev|e2e|client\/test)\//.test(source));
   assert.deepEqual(devSources, [], `The ${platform} bundle contains development code`);
+
+  // A bundle without NativeWind's compiled classes would run, unstyled.
+  assert(sourcesContent.join().includes("height:64"), `The ${platform} bundle has no 64 pt class`);
 
   const byteCount = statSync(bundlePath).size;
   console.log(`${platform}: ${(byteCount / 1e6).toFixed(2)} MB of Hermes bytecode, no dev/ code`);
