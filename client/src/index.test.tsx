@@ -9,6 +9,8 @@ const RENDER_TIMEOUT = { timeout: 15_000 };
 let ProductionApp;
 
 beforeAll(() => {
+  // The bottom sheet warns that the test renderer has no native scroll view.
+  jest.spyOn(console, "warn").mockImplementation(() => {});
   const registerComponent = jest.spyOn(AppRegistry, "registerComponent");
   jest.requireActual("./index");
   ProductionApp = registerComponent.mock.calls.findLast(([name]) => name === "main")[1]();

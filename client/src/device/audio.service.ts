@@ -23,7 +23,6 @@ export const audioService: AudioService = {
 
     return {
       play: () => player.play(),
-      pause: () => player.pause(),
       seekTo: (positionSec) => void player.seekTo(positionSec, 0, 0),
       setLooping(isLooping) {
         player.loop = isLooping;

@@ -9,11 +9,14 @@ const SENSOR_INTERVAL_MS = 200;
 
 export const compassService: CompassService = {
   async watchHeading(onReading) {
-    const subscription = await Location.watchHeadingAsync(({ trueHeading, accuracy }) =>
-      onReading({
-        trueHeadingDeg: trueHeading === NO_TRUE_HEADING ? null : trueHeading,
-        accuracyGrade: accuracy,
-      }),
+    const subscription = await Location.watchHeadingAsync(
+      ({ trueHeading, accuracy }) =>
+        onReading({
+          trueHeadingDeg: trueHeading === NO_TRUE_HEADING ? null : trueHeading,
+          accuracyGrade: accuracy,
+        }),
+      // Any error ends iOS's stream for good, so the raw sensors have to take over.
+      () => onReading({ trueHeadingDeg: null, accuracyGrade: 0 }),
     );
     return () => subscription.remove();
   },

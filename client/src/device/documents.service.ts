@@ -30,7 +30,10 @@ export const documentService: DocumentService = {
   async pickFile() {
     // Any type: Android has no registered MIME type for GPX.
     const { result: file } = await File.pickFileAsync();
-    return file && { name: file.name, byteCount: file.size, readBytes: () => readPickedFile(file) };
+    if (!file) return null;
+    // Some Android providers give an opaque document id in place of the name.
+    const name = /\.(gpx|kml)$/i.test(file.name) ? file.name : "";
+    return { name, byteCount: file.size, readBytes: () => readPickedFile(file) };
   },
 
   async saveFile(fileName, text) {

@@ -35,6 +35,13 @@ test.each([
   expect(onReading).toHaveBeenCalledWith({ trueHeadingDeg: expectedDeg, accuracyGrade: 2 });
 });
 
+test("a heading error is read as no true heading", async () => {
+  const onReading = jest.fn();
+  await compassService.watchHeading(onReading);
+  Location.watchHeadingAsync.mock.lastCall[1]("headingFailure");
+  expect(onReading).toHaveBeenCalledWith({ trueHeadingDeg: null, accuracyGrade: 0 });
+});
+
 test("NetInfo's reachability requests are turned off", () => {
   networkService.watchConnectivity(() => {});
   expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);

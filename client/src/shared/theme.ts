@@ -3,7 +3,6 @@ export const colors = {
   ground: "#111111",
   sheet: "#1C1C1C",
   tile: "#222222",
-
   line: "#2E2E2E",
   track: "#5E5E5E",
   primary: "#FFFFFF",

@@ -22,7 +22,6 @@ export const browserAudio: AudioService = {
     return {
       // A load failure also sets element.error, which the status reports.
       play: () => void element.play().catch(() => undefined),
-      pause: () => element.pause(),
       seekTo(positionSec) {
         element.currentTime = positionSec;
       },

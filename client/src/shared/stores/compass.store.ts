@@ -46,6 +46,7 @@ export function createCompassStore(
     function handleHeading({ trueHeadingDeg, accuracyGrade }: HeadingReading): void {
       if (hasTrueHeading !== (trueHeadingDeg !== null)) {
         hasTrueHeading = trueHeadingDeg !== null;
+        set({ heading: null });
         motionWatch.reconcile();
       }
       if (trueHeadingDeg === null) return;

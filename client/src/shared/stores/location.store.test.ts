@@ -123,6 +123,12 @@ describe("the compass", () => {
     expect(app.device.motion.listeners.size).toBe(0);
   });
 
+  test("drops its heading when the platform loses it", () => {
+    app.device.heading.emit({ trueHeadingDeg: 10, accuracyGrade: 3 });
+    app.device.heading.emit({ trueHeadingDeg: null, accuracyGrade: 0 });
+    expect(getCompass().heading).toBeNull();
+  });
+
   test("is unavailable after 3 s without a reading", async () => {
     await advanceSeconds(3);
     expect(getCompass().isUnavailable).toBe(true);

@@ -20,7 +20,6 @@ const emitStatus = (fields) =>
 beforeEach(async () => {
   nativePlayer = {
     play: jest.fn(),
-    pause: jest.fn(),
     seekTo: jest.fn(),
     setLooping: jest.fn(),
     release: jest.fn(),
@@ -56,7 +55,21 @@ test("a finished clip is rewound for the next Play", async () => {
   await getPlayer().play();
   emitStatus({ positionSec: 4, hasFinished: true });
   expect(getPlayer()).toMatchObject({ status: "paused", positionSec: 0 });
-  expect(nativePlayer.seekTo).toHaveBeenCalledWith(0);
+});
+
+test("pausing releases the player, so that the system can't resume it", async () => {
+  await getPlayer().play();
+  getPlayer().pause();
+  expect(nativePlayer.release).toHaveBeenCalled();
+});
+
+test.each([
+  [2, [[2]]],
+  [CALL.durationSec, []],
+])("Play from %d s seeks to %j", async (positionSec, expectedSeeks) => {
+  getPlayer().seekTo(positionSec);
+  await getPlayer().play();
+  expect(nativePlayer.seekTo.mock.calls).toEqual(expectedSeeks);
 });
 
 test("a premium clip that was downloaded before a lapse doesn't play", async () => {

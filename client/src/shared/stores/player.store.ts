@@ -4,6 +4,8 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { AudioPlayer, AudioService, PlaybackStatus } from "@/shared/interfaces/services/audio";
 
 const LOAD_TIMEOUT_MS = 10 * SECOND_MS;
+/** Play from this close to the end starts over. */
+const END_MARGIN_SEC = 0.2;
 
 export interface PlayerState {
   call: CallReference | null;
@@ -38,14 +40,15 @@ export function createPlayerStore(
       if (status === get().status) return;
       clearTimeout(loadTimer);
       if (status === "loading") loadTimer = setTimeout(() => setStatus("failed"), LOAD_TIMEOUT_MS);
-      if (status === "failed") releasePlayer();
+      // expo-audio resumes a paused player by itself when the app returns to the foreground.
+      if (status === "paused" || status === "failed") releasePlayer();
       set({ status });
     }
 
     function handleStatus(playback: PlaybackStatus): void {
       const { status, isLooping, pause, seekTo } = get();
       if (playback.hasFailed) return setStatus("failed");
-      if (status === "paused") return;
+
       if (playback.hasFinished) {
         if (isLooping) return;
         pause();
@@ -56,7 +59,7 @@ export function createPlayerStore(
         return setStatus("playing");
       }
       if (playback.isBuffering) return setStatus("loading");
-      // The system paused it, for a phone call or unplugged headphones.
+      // The system paused it, as for a phone call.
       if (status === "playing" && !isLooping) pause();
     }
 
@@ -83,22 +86,17 @@ export function createPlayerStore(
       positionSec: 0,
       isLooping: false,
       selectCall(call) {
-        releasePlayer();
         setStatus("paused");
         set({ call, positionSec: 0 });
       },
       async play() {
-        const { call, status } = get();
+        const { call, status, positionSec } = get();
         if (!call || status === "loading" || status === "playing") return;
+        if (positionSec >= call.durationSec - END_MARGIN_SEC) set({ positionSec: 0 });
         setStatus("loading");
-        if (player) player.play();
-        else await createPlayer(call);
+        await createPlayer(call);
       },
-      pause() {
-        if (player) player.pause();
-        else releasePlayer();
-        setStatus("paused");
-      },
+      pause: () => setStatus("paused"),
       seekTo(positionSec) {
         player?.seekTo(positionSec);
         set({ positionSec });

@@ -13,7 +13,7 @@ import { Text } from "@/components/ui/text";
 import { findCachedCall } from "@/shared/domain/calls/library";
 import { joinDetails } from "@/shared/domain/format/text";
 import { useAppStore } from "@/shared/hooks/use-app-store";
-import { useIsScreenActive } from "@/shared/hooks/use-screen-resources";
+import { useIsScreenActive, useWakeLock } from "@/shared/hooks/use-screen-resources";
 import { useApp } from "@/shared/providers/app.provider";
 import { playSelectedCall } from "@/shared/stores/actions/call.actions";
 import { WaveformScrubber } from "./waveform-scrubber";
@@ -34,6 +34,7 @@ export function CallPlayer({ call }: { call: CallReference }): ReactNode {
   useEffect(() => (isScreenActive ? pause : undefined), [isScreenActive, pause]);
 
   const isSounding = status === "playing" || status === "loading";
+  useWakeLock(isSounding);
   const isAvailable = isOnline || cached !== undefined;
 
   return (

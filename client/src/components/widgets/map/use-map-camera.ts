@@ -44,14 +44,15 @@ export function useMapCamera(viewport: Size, controlsHeight: number): MapCameraB
         ? viewport.height * UNCOVERED_FRACTION
         : viewport.height - controlsHeight - FIT_MARGIN.bottom,
     });
-    controller.current?.moveCamera(camera, MOVE_DURATION_MS);
+    // Not animated: iOS cancels an animation that starts before a covered map is on screen again.
+    controller.current?.moveCamera(camera, 0);
     mapView.setState({ focusRequest: null });
   }, [isReady, focusRequest, viewport, controlsHeight, mapView, sheet]);
 
   useEffect(() => {
     if (!isReady || !isFollowingUser) return;
 
-    function centerOnUser(tolerance: number): void {
+    function centerOnUser(tolerance: number, durationMs: number): void {
       const { lastFix } = location.getState();
       const { camera } = mapView.getState();
       if (!lastFix) return;
@@ -60,11 +61,11 @@ export function useMapCamera(viewport: Size, controlsHeight: number): MapCameraB
         getDistanceM(camera.center, center) / getMetersPerPoint(center.lat, camera.zoom);
       if (camera.zoom < MIN_FOLLOW_ZOOM)
         controller.current?.moveCamera({ center, zoom: FIELD_ZOOM }, 0);
-      else if (offset > tolerance) controller.current?.moveCamera({ center }, MOVE_DURATION_MS);
+      else if (offset > tolerance) controller.current?.moveCamera({ center }, durationMs);
     }
 
-    centerOnUser(1);
-    return location.subscribe(() => centerOnUser(FOLLOW_TOLERANCE));
+    centerOnUser(1, 0);
+    return location.subscribe(() => centerOnUser(FOLLOW_TOLERANCE, MOVE_DURATION_MS));
   }, [isReady, isFollowingUser, location, mapView]);
 
   useEffect(() => () => clearTimeout(saveTimer.current), []);

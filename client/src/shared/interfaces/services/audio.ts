@@ -9,9 +9,9 @@ export interface PlaybackStatus {
 
 export interface AudioPlayer {
   play(): void;
-  pause(): void;
   seekTo(positionSec: number): void;
   setLooping(isLooping: boolean): void;
+  /** Stops the sound for good. */
   release(): void;
 }
 

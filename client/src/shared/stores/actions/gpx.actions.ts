@@ -9,7 +9,6 @@ import {
   type WaypointFile,
 } from "@/shared/domain/gpx/read-waypoint-file";
 import { writeGpx } from "@/shared/domain/gpx/write-gpx";
-
 import type { FieldRecords } from "@/shared/interfaces/field-records";
 import type { Trail } from "@/shared/interfaces/trail";
 import type { WaypointKind } from "@/shared/interfaces/waypoint";

@@ -5,7 +5,6 @@ import { createPolygon, getSectorVertices } from "@/shared/domain/geo/shapes";
 import { getScentCone } from "@/shared/domain/weather/wind";
 import { useFixPosition } from "@/shared/hooks/use-fix-position";
 import { useIsPremium } from "@/shared/hooks/use-is-premium";
-
 import { colors } from "@/shared/theme";
 import { defineLayer } from "./layers";
 import { MapSource } from "./map-source";
