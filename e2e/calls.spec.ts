@@ -65,12 +65,19 @@ test("playback advances, seeks and loops, and stops on leaving the tab", async (
   await expect.poll(() => readPositionSec(page), { intervals: [50] }).toBeGreaterThan(0.2);
   await app.tap("Pause");
   await app.getControl("slider", "Position").click({ position: { x: 280, y: 32 } });
-  await app.tap("Play");
-  // Two ranges have been played once it has run from the new position through the end and looped.
-  await page.waitForFunction(() => {
-    const played = document.querySelector("audio")?.played;
-    return played?.length === 2 && played.start(1) > 3;
+  const positionsSec = await page.evaluateHandle(() => {
+    const positions = [];
+    document.addEventListener(
+      "timeupdate",
+      ({ target }) => positions.push(target.currentTime),
+      true,
+    );
+    return positions;
   });
+  await app.tap("Play");
+  const hasLooped = (positions) => positions.some((position) => position < positions[0]);
+  await page.waitForFunction(hasLooped, positionsSec);
+  expect((await positionsSec.jsonValue())[0]).toBeGreaterThan(3);
   expect(await readAudio(page)).toMatchObject({ paused: false });
   await app.openTab("Settings");
   await expect.poll(() => readAudio(page)).toMatchObject({ paused: true });

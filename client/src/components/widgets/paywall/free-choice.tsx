@@ -25,7 +25,7 @@ export function FreeChoice({ canReplaceDot }: { canReplaceDot: boolean }): React
       <Text variant="detail" className="px-4 text-center">
         {canReplaceDot
           ? "It takes the slot of this trail’s oldest middle dot."
-          : "From two points on, a trail can reuse its own slots."}
+          : "A longer trail can reuse its own slots."}
       </Text>
     </View>
   );

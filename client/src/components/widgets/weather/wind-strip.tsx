@@ -27,7 +27,7 @@ function HourCell({ hour, label, isSelected, onPress }: HourCellProps): ReactNod
     speed.text,
     isRainHour(hour) && "rain",
   );
-  const layout = "min-w-16 items-center gap-1 rounded-3xl py-2";
+  const layout = "items-center gap-1 rounded-3xl py-2";
   const content = (
     <>
       <Text variant="caption">{label}</Text>
@@ -47,12 +47,12 @@ function HourCell({ hour, label, isSelected, onPress }: HourCellProps): ReactNod
       aria-label={description}
       aria-checked={isSelected}
       onPress={onPress}
-      className={`${layout} active:opacity-60 ${isSelected ? "bg-primary/10" : ""}`}
+      className={`${layout} min-w-16 active:opacity-60 ${isSelected ? "bg-primary/10" : ""}`}
     >
       {content}
     </Pressable>
   ) : (
-    <View accessible role="img" aria-label={description} className={layout}>
+    <View accessible role="img" aria-label={description} className={`${layout} min-w-[59px]`}>
       {content}
     </View>
   );
