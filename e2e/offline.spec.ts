@@ -86,3 +86,19 @@ test("failing tiles leave the area partial until Resume completes it", async ({ 
   await app.tap("Resume");
   await expect(app.getText("Ready")).toBeVisible({ timeout: 60_000 });
 });
+
+test("a download that loses its signal finishes when the signal returns", async ({
+  app,
+  context,
+}) => {
+  await openNewArea(app);
+  await context.route("**/tiles/*/16/**", () => {});
+  await downloadSmallArea(app);
+  await expect(app.getText(/^Downloading$/)).toBeVisible();
+  await app.checkScreen("offline-downloading");
+  await app.simulate("phone", { hasSignal: false });
+  await expect(app.getText("The map download stopped")).toBeVisible();
+  await context.unrouteAll({ behavior: "ignoreErrors" });
+  await app.simulate("phone", { hasSignal: true });
+  await expect(app.getText("Ready")).toBeVisible({ timeout: 60_000 });
+});

@@ -176,3 +176,14 @@ test("GPS and compass updates redraw the position and never the pins", async ({ 
     .poll(() => getDrawnFeatures(page, "heading-symbol"))
     .toMatchObject([{ headingDeg: 80 }]);
 });
+
+test("tapping two pins on one spot asks which to open", async ({ app, page }) => {
+  await app.open();
+  await app.dropWaypoint("Stand");
+  await app.dropWaypoint("Vehicle");
+  await app.waitForTapGuard();
+  await tapMapAt(page, CENTRAL_TIME_HOME);
+  await app.checkScreen("dialog-stacked-pins");
+  await app.tap("Vehicle");
+  await expect(app.getControl("heading", "Vehicle")).toBeVisible();
+});

@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/ui/button";
+import { DelayedButton } from "@/components/ui/delayed-button";
 import { Text } from "@/components/ui/text";
 import { useAppStore } from "@/shared/hooks/use-app-store";
 import { useBackButton } from "@/shared/hooks/use-back-button";
@@ -30,10 +31,17 @@ export function DialogOverlay({ title, message, choices, dismissLabel }: DialogR
         <Text variant="quiet" className="px-2 pb-3 text-center">
           {message}
         </Text>
-        {choices.map(({ id, label, tone }) => (
-          <Button key={id} label={label} tone={tone} onPress={() => submitAnswer(id)} />
-        ))}
-        <Button label={dismissLabel} tone="secondary" onPress={() => submitAnswer(null)} />
+        {choices.map(({ id, label, tone }) => {
+          const ChoiceButton = tone === "danger" ? DelayedButton : Button;
+          return (
+            <ChoiceButton key={id} label={label} tone={tone} onPress={() => submitAnswer(id)} />
+          );
+        })}
+        <Button
+          label={dismissLabel}
+          tone={choices.length > 1 ? "plain" : "secondary"}
+          onPress={() => submitAnswer(null)}
+        />
       </View>
     </View>
   );

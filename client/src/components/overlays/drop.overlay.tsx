@@ -10,16 +10,19 @@ import { useActiveTrail } from "@/shared/hooks/use-records";
 import { useApp } from "@/shared/providers/app.provider";
 import { dismissForm } from "@/shared/stores/actions/dialog.actions";
 import { saveDrop } from "@/shared/stores/actions/drop.actions";
+import { findTrailToExtend } from "@/shared/stores/actions/trail.actions";
 import type { DropDraft } from "@/shared/stores/sheet.store";
 
-const NEW_TRAIL_OPTION = { value: "new", label: "New trail" };
+const NEW_TRAIL_OPTION = { value: "new", label: "New trail" } as const;
 
 export function DropOverlay({ draft }: { draft: DropDraft }): ReactNode {
   const app = useApp();
   const activeTrail = useActiveTrail();
   const [kind, setKind] = useState(draft.likelyKind);
   const [note, setNote] = useState("");
-  const [trailChoice, setTrailChoice] = useState(activeTrail ? "current" : "new");
+  const [trailChoice, setTrailChoice] = useState(() =>
+    findTrailToExtend(app, draft.position) ? "current" : "new",
+  );
   const { accuracyM } = draft.position;
   const accuracy = useFormatter().formatAccuracy(accuracyM);
   const isDirty = note.trim() !== "";

@@ -3,8 +3,8 @@ import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { KindPicker } from "@/components/widgets/waypoints/kind-picker";
 import { NoteField } from "@/components/widgets/waypoints/note-field";
-import { TRAIL_KINDS } from "@/shared/domain/waypoints/kinds";
-import { WAYPOINT_KINDS, type Waypoint } from "@/shared/interfaces/waypoint";
+import { isTrailKind } from "@/shared/domain/waypoints/kinds";
+import type { Waypoint } from "@/shared/interfaces/waypoint";
 import { useApp } from "@/shared/providers/app.provider";
 import { dismissForm } from "@/shared/stores/actions/dialog.actions";
 import { editWaypoint } from "@/shared/stores/actions/waypoint.actions";
@@ -24,16 +24,16 @@ export function EditWaypointOverlay({ waypoint }: { waypoint: Waypoint }): React
   return (
     <Sheet
       title="Edit waypoint"
-      subtitle="It stays where it is"
+      subtitle={
+        waypoint.trailId && !isTrailKind(kind)
+          ? "This takes it off its trail"
+          : "It stays where it is"
+      }
       isDirty={isDirty}
       onClose={() => dismissForm(app, isDirty)}
       footer={<Button label="Save" onPress={saveEdit} />}
     >
-      <KindPicker
-        kinds={waypoint.trailId ? TRAIL_KINDS : WAYPOINT_KINDS}
-        value={kind}
-        onChange={setKind}
-      />
+      <KindPicker value={kind} onChange={setKind} />
       <NoteField value={note} onChange={setNote} />
     </Sheet>
   );

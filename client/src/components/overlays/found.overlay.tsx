@@ -1,8 +1,6 @@
-import Undo from "lucide-react-native/icons/undo-2";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
-import { RoundButton } from "@/components/ui/round-button";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { StatTile, Tile, TileGroup } from "@/components/ui/tiles";
@@ -31,14 +29,6 @@ export function FoundOverlay({ trail }: { trail: RecoveryTrail }): ReactNode {
     <Sheet
       title="Recovered"
       subtitle={trail.name}
-      leading={
-        <RoundButton
-          label="Not found after all"
-          tone="plain"
-          icon={Undo}
-          onPress={() => reopenRecovery(app, trail.id)}
-        />
-      }
       onClose={app.stores.sheet.getState().closeSheet}
       footer={
         <>
@@ -82,6 +72,12 @@ export function FoundOverlay({ trail }: { trail: RecoveryTrail }): ReactNode {
           You have no vehicle waypoint to walk back to.
         </Text>
       )}
+      <Button
+        label="Not found after all"
+        tone="plain"
+        onPress={() => reopenRecovery(app, trail.id)}
+        className="-my-2"
+      />
     </Sheet>
   );
 }

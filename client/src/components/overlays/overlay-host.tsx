@@ -1,7 +1,8 @@
-import { useEffect, useState, type ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { View } from "react-native";
 import { CrashBoundary } from "@/components/ui/crash-boundary";
 import { useAppStore } from "@/shared/hooks/use-app-store";
+import { useHasElapsed } from "@/shared/hooks/use-has-elapsed";
 import { DialogOverlay } from "./dialog.overlay";
 import { FixOverlay } from "./fix.overlay";
 import { PaywallOverlay } from "./paywall.overlay";
@@ -12,12 +13,8 @@ const TAP_GUARD_MS = 250;
 
 /** Absorbs the second tap of a double tap, which would land on whatever the first one revealed. */
 function TapGuard(): ReactNode {
-  const [isActive, setIsActive] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsActive(false), TAP_GUARD_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return isActive && <View testID="tap-guard" collapsable={false} className="absolute inset-0" />;
+  if (useHasElapsed(TAP_GUARD_MS)) return null;
+  return <View testID="tap-guard" collapsable={false} className="absolute inset-0" />;
 }
 
 /** A layer is hidden from screen readers while another covers it. */

@@ -10,8 +10,8 @@ import { colors } from "@/shared/theme";
 
 const BRIEF_DURATION_MS = 2000;
 const LONG_DURATION_MS = 6000;
-/** Clears the tab bar and the row of buttons above it. */
-const THUMB_REACH_OFFSET = 160;
+/** Clears the tab bar, the row of buttons, the trail bar and the map's side buttons. */
+const THUMB_REACH_INSETS = { bottom: 236, right: 84 };
 
 /** A toast with an action sits under the thumb; any other sits at the top, clear of a keyboard. */
 export function ToastOverlay({ toast }: { toast: Toast }): ReactNode {
@@ -34,10 +34,12 @@ export function ToastOverlay({ toast }: { toast: Toast }): ReactNode {
       testID="toast"
       pointerEvents={action ? "auto" : "none"}
       className={`absolute left-3 right-3 min-h-[68px] flex-row items-center gap-3 rounded-card border bg-line pl-5 ${isError ? "border-danger" : "border-track"}`}
-      style={action ? { bottom: insets.bottom + THUMB_REACH_OFFSET } : { top: insets.top + 10 }}
+      style={
+        action ? { ...THUMB_REACH_INSETS, marginBottom: insets.bottom } : { top: insets.top + 10 }
+      }
     >
       {isError ? <TriangleAlert color={colors.danger} /> : <CircleCheck color={colors.good} />}
-      <Text variant="label" className="flex-1 py-2 pr-4 text-body">
+      <Text variant="label" className={`flex-1 py-2 ${action ? "text-detail" : "pr-4 text-body"}`}>
         {message}
       </Text>
       {action && (
@@ -47,7 +49,7 @@ export function ToastOverlay({ toast }: { toast: Toast }): ReactNode {
             hideToast();
             action.onPress();
           }}
-          className="min-h-16 justify-center pl-3 pr-6 active:opacity-60"
+          className="min-h-16 min-w-16 justify-center pr-5 active:opacity-60"
         >
           <Text variant="button" className="text-accent">
             {action.label}

@@ -65,7 +65,7 @@ export function MapScreen(): ReactNode {
           {isPremium ? <MapWeatherCard /> : <FreeCounter />}
           {!isOnline && <OfflineBanner />}
           {trackedTrail && <RecoveryNotice trail={trackedTrail} />}
-          <View pointerEvents="box-none" className="flex-1 items-start justify-end">
+          <View pointerEvents="box-none" className="grow items-start justify-end">
             {hasMap && <MapScale />}
           </View>
         </View>

@@ -10,7 +10,8 @@ import { useLocationWatch } from "@/shared/hooks/use-screen-resources";
 import type { Trail } from "@/shared/interfaces/trail";
 import type { Waypoint } from "@/shared/interfaces/waypoint";
 import { useApp } from "@/shared/providers/app.provider";
-import { focusMap, focusTrail } from "@/shared/stores/actions/trail.actions";
+import { focusMap } from "@/shared/stores/actions/map.actions";
+import { focusTrail } from "@/shared/stores/actions/trail.actions";
 import { openWaypoint } from "@/shared/stores/actions/waypoint.actions";
 
 const LISTS = {

@@ -7,11 +7,13 @@ import type { SearchSegment } from "@/shared/interfaces/trail";
 import type { LocationStore } from "./location.store";
 import type { ToastStore } from "./toast.store";
 
-/** The ground walked in the running recovery. Only `openSegment` changes with a fix. */
+/** The ground walked on the active trail. Only `openSegment` changes with a fix. */
 export interface SearchPathState {
   closedSegments: SearchSegment[];
   openSegment: SearchSegment | null;
-  /** Loads the trail's path, then keeps GPS on and records until the result is called. */
+  /** Holds the trail's stored path until the result is called. */
+  loadPath(trailId: string): Unsubscribe;
+  /** Keeps GPS on and extends the loaded path until the result is called. */
   startRecording(trailId: string): Unsubscribe;
 }
 
@@ -43,17 +45,22 @@ export function createSearchPathStore(
     return {
       closedSegments: [],
       openSegment: null,
-      startRecording(trailId) {
-        let cursor: SearchCursor | null = null;
-        let isRecording = true;
-        hasReportedError = false;
-
+      loadPath(trailId) {
+        let isCurrent = true;
         database
           .read((connection) => searchSegmentRepository.listWhere(connection, "trailId", trailId))
           .then((stored) => {
-            if (isRecording) set({ closedSegments: [...stored, ...get().closedSegments] });
+            if (isCurrent) set({ closedSegments: [...stored, ...get().closedSegments] });
           }, reportError);
+        return () => {
+          isCurrent = false;
+          set({ closedSegments: [], openSegment: null });
+        };
+      },
 
+      startRecording(trailId) {
+        let cursor: SearchCursor | null = null;
+        hasReportedError = false;
         const releaseWatch = location.getState().acquireWatch();
         const unsubscribe = location.subscribe(({ fix }, previous) => {
           if (!fix || fix === previous.fix) return;
@@ -65,10 +72,8 @@ export function createSearchPathStore(
         });
 
         return () => {
-          isRecording = false;
           unsubscribe();
           releaseWatch();
-          set({ closedSegments: [], openSegment: null });
         };
       },
     };

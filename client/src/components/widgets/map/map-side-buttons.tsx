@@ -8,10 +8,12 @@ import { RoundButton } from "@/components/ui/round-button";
 import { useAppStore } from "@/shared/hooks/use-app-store";
 import { MAP_TYPES, type MapType } from "@/shared/interfaces/services/map";
 import { useApp } from "@/shared/providers/app.provider";
+import { followUser } from "@/shared/stores/actions/map.actions";
 import { MAP_TYPE_LABELS } from "./map-types";
 
 export function MapSideButtons(): ReactNode {
-  const { stores } = useApp();
+  const app = useApp();
+  const { stores } = app;
   const navigation = useNavigation();
   const mapType = useAppStore("preferences", (state) => state.mapType);
 
@@ -22,7 +24,7 @@ export function MapSideButtons(): ReactNode {
   }
 
   function recenterMap(): void {
-    stores.mapView.setState({ isFollowingUser: true, scentStandId: null });
+    followUser(app);
     // The fix sheet says why there is no position to centre on.
     if (!stores.location.getState().fix) void stores.fixRequest.getState().requestFix();
   }

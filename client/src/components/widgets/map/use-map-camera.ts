@@ -14,8 +14,8 @@ const FIELD_ZOOM = 16;
 const MIN_FOLLOW_ZOOM = 13;
 /** GPS scatter inside this many points doesn't move the map. */
 const FOLLOW_TOLERANCE = 48;
-/** Keeps fitted points clear of the cards at the top and the scale at the bottom. */
-const FIT_MARGIN = { top: 140, side: 48, bottom: 62 };
+/** Keeps fitted points clear of the cards at the top, the side buttons and the scale at the bottom. */
+const FIT_MARGIN = { top: 140, side: 92, bottom: 62 };
 /** About how much of the map's height an open sheet leaves in view. */
 const UNCOVERED_FRACTION = 0.36;
 

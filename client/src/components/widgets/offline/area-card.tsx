@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
+import { DelayedButton } from "@/components/ui/delayed-button";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { RoundButton } from "@/components/ui/round-button";
 import { Text } from "@/components/ui/text";
@@ -32,7 +33,7 @@ const STATUS_BADGES: Record<OfflineAreaStatus, { label: string; color: ColorName
 const STOP_MESSAGES: Record<OfflineStopReason, string> = {
   tile_errors: "Some tiles wouldn’t download.",
   stalled: "The download stalled.",
-  offline: "The signal was lost.",
+  offline: "It resumes when the signal is back.",
   low_storage: "The phone is low on storage. Free some space, then resume.",
   pack_limit: "This phone can’t hold more Mapbox maps. Delete an area, then resume.",
   cancelled: "You cancelled it.",
@@ -94,7 +95,8 @@ export function AreaCard({ area, onShow, className }: AreaCardProps): ReactNode 
         ) : (
           <>
             <RoundButton label="Show on map" tone="onTile" icon={MapIcon} onPress={onShow} />
-            <Button
+            <DelayedButton
+              key={String(isRunning)}
               label={isRunning ? "Cancel" : "Resume"}
               tone="onTile"
               onPress={() => runAreaCommand(app, isRunning ? "cancelArea" : "resumeArea", area.id)}

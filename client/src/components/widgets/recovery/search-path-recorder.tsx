@@ -1,11 +1,17 @@
 import { useEffect } from "react";
 import { useAppStore } from "@/shared/hooks/use-app-store";
-import { useTrackedTrail } from "@/shared/hooks/use-records";
+import { useActiveTrail, useTrackedTrail } from "@/shared/hooks/use-records";
 
 /** Keeps GPS on and records the walked ground on every tab while a recovery runs. */
 export function SearchPathRecorder(): null {
-  const trailId = useTrackedTrail()?.id;
+  const activeTrailId = useActiveTrail()?.id;
+  const trackedTrailId = useTrackedTrail()?.id;
+  const loadPath = useAppStore("searchPath", (state) => state.loadPath);
   const startRecording = useAppStore("searchPath", (state) => state.startRecording);
-  useEffect(() => (trailId ? startRecording(trailId) : undefined), [trailId, startRecording]);
+  useEffect(() => (activeTrailId ? loadPath(activeTrailId) : undefined), [activeTrailId, loadPath]);
+  useEffect(
+    () => (trackedTrailId ? startRecording(trackedTrailId) : undefined),
+    [trackedTrailId, startRecording],
+  );
   return null;
 }

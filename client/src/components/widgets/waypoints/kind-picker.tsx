@@ -11,16 +11,11 @@ import { KIND_STYLES } from "./kind-styles";
 const FIRST_ROW_LENGTH = 3;
 
 interface KindPickerProps {
-  kinds?: readonly WaypointKind[];
   value: WaypointKind;
   onChange(kind: WaypointKind): void;
 }
 
-export function KindPicker({
-  kinds = WAYPOINT_KINDS,
-  value,
-  onChange,
-}: KindPickerProps): ReactNode {
+export function KindPicker({ value, onChange }: KindPickerProps): ReactNode {
   function renderKind(kind: WaypointKind): ReactNode {
     const isSelected = kind === value;
     return (
@@ -42,10 +37,12 @@ export function KindPicker({
 
   return (
     <TileGroup role="radiogroup" aria-label="Kind">
-      <View className="flex-row gap-1">{kinds.slice(0, FIRST_ROW_LENGTH).map(renderKind)}</View>
-      {kinds.length > FIRST_ROW_LENGTH && (
-        <View className="flex-row gap-1">{kinds.slice(FIRST_ROW_LENGTH).map(renderKind)}</View>
-      )}
+      <View className="flex-row gap-1">
+        {WAYPOINT_KINDS.slice(0, FIRST_ROW_LENGTH).map(renderKind)}
+      </View>
+      <View className="flex-row gap-1">
+        {WAYPOINT_KINDS.slice(FIRST_ROW_LENGTH).map(renderKind)}
+      </View>
     </TileGroup>
   );
 }

@@ -31,6 +31,7 @@ describe("importing after an earlier import", () => {
   ])("adds nothing from %s", (_description, content) => {
     expect(importFile(content, { existing, fallbackKind: "vehicle", now: new Date(0) })).toEqual({
       records: NO_RECORDS,
+      relinkedWaypoints: [],
       unmappedCount: 0,
       notices: [{ kind: "skipped", text: "1 waypoint is already on this phone" }],
     });

@@ -20,6 +20,8 @@ export interface ImportOptions {
 export interface ImportPlan {
   /** New records only. Each trailId refers to a new or an existing trail. */
   records: FieldRecords;
+  /** Stored points that outlived their trail, back on it now that the file restores it. */
+  relinkedWaypoints: Waypoint[];
   /** The number of new waypoints that took `fallbackKind`. */
   unmappedCount: number;
   notices: ImportNotice[];
@@ -101,12 +103,23 @@ function planWaypoints(
   return { waypoints, unmappedCount, issues };
 }
 
-/** Decides what importing `file` adds. An existing record is never changed. */
+function planRelinks(file: WaypointFile, existing: Waypoint[], newTrails: Trail[]): Waypoint[] {
+  const newTrailIds = collectIds(newTrails);
+  const trailIdsByWaypointId = new Map(file.waypoints.map(({ id, trailId }) => [id, trailId]));
+  return existing.flatMap((waypoint) => {
+    const trailId = trailIdsByWaypointId.get(waypoint.id);
+    const isUnlinked = waypoint.trailId === null && isTrailKind(waypoint.kind);
+    return isUnlinked && trailId && newTrailIds.has(trailId) ? { ...waypoint, trailId } : [];
+  });
+}
+
+/** Decides what importing `file` adds. No stored value is overwritten. */
 export function planImport(file: WaypointFile, options: ImportOptions): ImportPlan {
   const { trails, issues: trailIssues } = planTrails(file.trails, options.existing.trails);
   const { waypoints, unmappedCount, issues: waypointIssues } = planWaypoints(file, options);
   return {
     records: { waypoints, trails, searchSegments: planSearchSegments(file.searchSegments, trails) },
+    relinkedWaypoints: planRelinks(file, options.existing.waypoints, trails),
     unmappedCount,
     notices: createNotices([...file.issues, ...trailIssues, ...waypointIssues]),
   };

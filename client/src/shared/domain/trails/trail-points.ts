@@ -52,7 +52,11 @@ export function isMiddleDot(waypoint: Waypoint, points: readonly Waypoint[]): bo
   );
 }
 
-/** The oldest point that is a middle dot once one more blood point has been added. */
+/**
+ * The point to give up for new blood: the oldest after the trail's first. Blood goes before sign,
+ * and a point with a note goes last.
+ */
 export function findReplaceableDot(points: readonly Waypoint[]): Waypoint | undefined {
-  return points.slice(1).find((point) => isBloodKind(point.kind));
+  const plainPoints = points.slice(1).filter((point) => point.note === "");
+  return plainPoints.find((point) => isBloodKind(point.kind)) ?? plainPoints[0] ?? points[1];
 }

@@ -1,12 +1,19 @@
+import { DAY_MS } from "@spoorlight/common/durations";
 import { format } from "date-fns/format";
 import type { RecordChange } from "@/shared/interfaces/field-records";
+import type { Position } from "@/shared/interfaces/geo";
 import type { RecoveryTrail, Trail } from "@/shared/interfaces/trail";
+import type { Waypoint } from "@/shared/interfaces/waypoint";
 import { colors } from "@/shared/theme";
+import { getDistanceM } from "../geo/geodesy";
 import { createId } from "../ids";
 import { findById, type Records } from "../records/records";
 import { getTrailPoints } from "./trail-points";
 
 const TRAIL_COLORS = [colors.danger, colors.rose, colors.warning, colors.violet];
+
+const MAX_POINT_GAP_MS = 2 * DAY_MS;
+const MAX_POINT_GAP_M = 5000;
 
 function getPartOfDay(nowMs: number): string {
   const hour = new Date(nowMs).getHours();
@@ -43,6 +50,21 @@ export function findActiveTrail(
   activeTrailId: string | null,
 ): Trail | undefined {
   return findTrackedTrail(trails) ?? findById(trails, activeTrailId);
+}
+
+/** False when a new point is so late or so far away that it belongs to another animal. */
+export function canExtendTrail(
+  trail: Trail,
+  waypoints: readonly Waypoint[],
+  position: Position,
+  timeMs: number,
+): boolean {
+  if (trail.recovery?.status === "tracking") return true;
+  const lastPoint = getTrailPoints(waypoints, trail.id).at(-1);
+  return (
+    timeMs - Date.parse((lastPoint ?? trail).createdAt) <= MAX_POINT_GAP_MS &&
+    getDistanceM(lastPoint ?? position, position) <= MAX_POINT_GAP_M
+  );
 }
 
 /** The running recovery, paused, for a change that makes another trail active. */

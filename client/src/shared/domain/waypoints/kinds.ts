@@ -10,7 +10,7 @@ export const KIND_LABELS: Record<WaypointKind, string> = {
   game_crossing: "Game crossing",
 };
 
-export const TRAIL_KINDS: readonly WaypointKind[] = ["first_blood", "last_blood", "last_sign"];
+const TRAIL_KINDS: readonly WaypointKind[] = ["first_blood", "last_blood", "last_sign"];
 
 export function isTrailKind(kind: WaypointKind): boolean {
   return TRAIL_KINDS.includes(kind);

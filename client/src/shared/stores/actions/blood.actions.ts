@@ -6,9 +6,10 @@ import { getNextBloodKind } from "@/shared/domain/waypoints/likely-kind";
 import type { RecordChange } from "@/shared/interfaces/field-records";
 import type { Waypoint } from "@/shared/interfaces/waypoint";
 import type { AppContext } from "../app-context";
+import { followUser } from "./map.actions";
 import { commitRecords } from "./records.actions";
 import { canAddWaypoints, openPaywall } from "./subscription.actions";
-import { getActiveTrail } from "./trail.actions";
+import { findTrailToExtend, getActiveTrail } from "./trail.actions";
 
 interface BloodMark {
   waypoint: Waypoint;
@@ -32,11 +33,12 @@ function planUndo(records: Records, mark: BloodMark): RecordChange {
 export async function markBlood(app: AppContext): Promise<void> {
   const { stores, services } = app;
   const capturedFix = stores.location.getState().getGoodFix();
-  const trail = getActiveTrail(app);
-
   let replacedDot: Waypoint | undefined;
   if (!canAddWaypoints(app, 1)) {
-    const dot = findReplaceableDot(getTrailPoints(stores.records.getState().waypoints, trail?.id));
+    const dotTrail = capturedFix ? findTrailToExtend(app, capturedFix) : getActiveTrail(app);
+    const dot = findReplaceableDot(
+      getTrailPoints(stores.records.getState().waypoints, dotTrail?.id),
+    );
     const answer = await openPaywall(app, dot ? "trail_limit" : "short_trail_limit");
     if (!answer) return;
     if (answer === "replace_dot") replacedDot = dot;
@@ -44,6 +46,7 @@ export async function markBlood(app: AppContext): Promise<void> {
 
   const position = capturedFix ?? (await stores.fixRequest.getState().requestFix());
   if (!position) return;
+  const trail = replacedDot ? getActiveTrail(app) : findTrailToExtend(app, position);
   const change = await commitRecords(app, (records) => {
     const kind = getNextBloodKind(records.waypoints, trail);
     return {
@@ -56,7 +59,7 @@ export async function markBlood(app: AppContext): Promise<void> {
   const [waypoint] = change.waypoints;
   const mark = { waypoint, replacedDot, hasStartedTrail: !trail };
   services.system.playHaptic("success");
-  stores.mapView.setState({ isFollowingUser: true });
+  followUser(app);
   if (!trail) stores.preferences.setState({ activeTrailId: waypoint.trailId });
   stores.toast.getState().showSuccess(`${KIND_LABELS[waypoint.kind]} marked`, {
     label: "Undo",

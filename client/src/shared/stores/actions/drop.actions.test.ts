@@ -93,6 +93,17 @@ describe("on a trail", () => {
     expect(getTrailNotes(app)).toEqual(["edited", "second"]);
   });
 
+  test("a point corrected to a vehicle leaves the trail", async () => {
+    await editWaypoint(app, getWaypoints(app)[1].id, () => ({ kind: "vehicle" }));
+    expect(getTrailNotes(app)).toEqual(["first"]);
+  });
+
+  test("a stand corrected to blood joins the trail", async () => {
+    const { id } = await dropWaypoint(app, { kind: "stand", note: "third" });
+    await editWaypoint(app, id, () => ({ kind: "last_blood" }));
+    expect(getTrailNotes(app)).toEqual(["first", "second", "third"]);
+  });
+
   test("choosing a new trail makes later points join that one", async () => {
     const { trailId } = await dropWaypoint(app, { kind: "first_blood", startsNewTrail: true });
     expect(await dropWaypoint(app, { kind: "last_blood" })).toMatchObject({ trailId });

@@ -5,6 +5,7 @@ import type { Position } from "@/shared/interfaces/geo";
 import type { MeasuredPosition, WaypointKind } from "@/shared/interfaces/waypoint";
 import type { AppContext } from "../app-context";
 import type { DropDraft } from "../sheet.store";
+import { followUser } from "./map.actions";
 import { commitRecords } from "./records.actions";
 import { canAddWaypoints, openPaywall } from "./subscription.actions";
 import { getActiveTrail } from "./trail.actions";
@@ -58,7 +59,7 @@ export async function saveDrop(app: AppContext, draft: DropDraft, form: DropForm
   const [waypoint] = change.waypoints;
   services.system.playHaptic("success");
   const isAtFix = waypoint.accuracyM > 0;
-  if (isAtFix) stores.mapView.setState({ isFollowingUser: true });
+  if (isAtFix) followUser(app);
   if (waypoint.trailId) stores.preferences.setState({ activeTrailId: waypoint.trailId });
   if (waypoint.kind === "shot") {
     stores.sheet.getState().openSheet({ name: "startRecovery", waypointId: waypoint.id });

@@ -11,6 +11,7 @@ import {
 import { HOME } from "../../../../test/test-services";
 import { commitImport, saveGpx, startImport } from "./gpx.actions";
 import { startRecovery } from "./recovery.actions";
+import { deleteTrail } from "./trail.actions";
 
 let source;
 let target;
@@ -47,6 +48,17 @@ test("a second import adds nothing", async () => {
   await importFile();
   await importFile();
   expect(getWaypoints(target)).toHaveLength(2);
+});
+
+test("a trail that was deleted without its points comes back with them", async () => {
+  await importFile();
+  await answerPrompt(
+    target.stores.dialog,
+    deleteTrail(target, getTrails(target)[0]),
+    "keep_points",
+  );
+  await importFile();
+  expect(getWaypoints(target)).toEqual(getWaypoints(source).slice(1));
 });
 
 test("a file that would pass the free limit by one adds neither points nor trail", async () => {

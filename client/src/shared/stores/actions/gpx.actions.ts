@@ -1,5 +1,4 @@
 import { searchSegmentRepository } from "@/shared/db/search-segment.repository";
-import { formatCount } from "@/shared/domain/format/numbers";
 import { createGpxFileName } from "@/shared/domain/gpx/gpx-file-name";
 import { planImport } from "@/shared/domain/gpx/plan-import";
 import {
@@ -67,14 +66,12 @@ export async function commitImport(
   fallbackKind: WaypointKind,
 ): Promise<void> {
   const now = new Date(app.services.clock.now());
-  const change = await commitRecords(
-    app,
-    (existing) => planImport(file, { existing, fallbackKind, now }).records,
-  );
+  const change = await commitRecords(app, (existing) => {
+    const { records, relinkedWaypoints } = planImport(file, { existing, fallbackKind, now });
+    return { ...records, waypoints: [...records.waypoints, ...relinkedWaypoints] };
+  });
   if (!change) return;
   app.services.system.playHaptic("success");
   app.stores.sheet.getState().closeSheet();
-  app.stores.toast
-    .getState()
-    .showSuccess(`${formatCount(change.waypoints.length, "waypoint")} added`);
+  app.stores.toast.getState().showSuccess("File imported");
 }

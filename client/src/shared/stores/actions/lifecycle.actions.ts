@@ -1,5 +1,6 @@
 import type { Unsubscribe } from "@/shared/interfaces/services/system";
 import type { AppContext } from "../app-context";
+import { reportDownloadOutcomes, resumeDisconnectedAreas } from "./offline.actions";
 import { refreshEntitlement } from "./subscription.actions";
 
 /** Connects the stores to the device's status, and loads what the first screen doesn't need. */
@@ -13,7 +14,9 @@ export function startApp(app: AppContext): Unsubscribe {
     stores.deviceStatus.subscribe(({ isOnline, isForeground }, previous) => {
       const wasReachable = previous.isOnline && previous.isForeground;
       if (isOnline && isForeground && !wasReachable) void refreshEntitlement(app);
+      if (isOnline && !previous.isOnline) resumeDisconnectedAreas(app);
     }),
+    reportDownloadOutcomes(app),
   ];
 
   void refreshEntitlement(app);

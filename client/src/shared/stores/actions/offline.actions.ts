@@ -1,8 +1,10 @@
 import { getBoundsCorners } from "@/shared/domain/geo/viewport";
+import { findById } from "@/shared/domain/records/records";
 import type { OfflineArea, OfflineAreaRequest } from "@/shared/interfaces/offline-area";
+import type { Unsubscribe } from "@/shared/interfaces/services/system";
 import type { AppContext } from "../app-context";
 import { confirmLoss, showMessage } from "./dialog.actions";
-import { focusMap } from "./trail.actions";
+import { focusMap } from "./map.actions";
 
 const REFUSAL_MESSAGES = {
   too_many_tiles: "Shrink the area or lower the top zoom.",
@@ -39,6 +41,25 @@ export async function deleteArea(app: AppContext, area: OfflineArea): Promise<vo
     confirmLabel: "Delete",
   });
   if (isConfirmed) await runAreaCommand(app, "deleteArea", area.id);
+}
+
+export function resumeDisconnectedAreas(app: AppContext): void {
+  for (const area of app.stores.offlineAreas.getState().areas) {
+    if (area.stopReason === "offline") void runAreaCommand(app, "resumeArea", area.id);
+  }
+}
+
+/** Says how each download ended, on whichever screen is open. */
+export function reportDownloadOutcomes({ stores }: AppContext): Unsubscribe {
+  const { showSuccess, showError } = stores.toast.getState();
+  return stores.offlineAreas.subscribe(({ areas }, previous) => {
+    const area = findById(areas, previous.areas.find(({ status }) => status === "downloading")?.id);
+    if (area?.status === "ready") showSuccess("Offline area saved");
+    if (!area?.stopReason || area.stopReason === "cancelled") return;
+    const cause =
+      area.stopReason === "low_storage" ? "The phone is low on storage." : "It isn’t complete.";
+    showError(`The map download stopped. ${cause}`);
+  });
 }
 
 export function focusArea(app: AppContext, area: OfflineArea): void {

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from "@spoorlight/common/durations";
+import { DAY_MS, MINUTE_MS } from "@spoorlight/common/durations";
 import {
   answerPrompt,
   createTestApp,
@@ -15,8 +15,16 @@ import { HOME, START_MS } from "../../../../test/test-services";
 import { createWalk } from "../../../../test/walks";
 import { getWaitEndMs } from "../../domain/recovery/wait";
 import { getTrailPoints } from "../../domain/trails/trail-points";
-import { markFound, shiftShotTime, startRecovery, updateRecovery } from "./recovery.actions";
+import {
+  markFound,
+  pauseRecovery,
+  reopenRecovery,
+  shiftShotTime,
+  startRecovery,
+  updateRecovery,
+} from "./recovery.actions";
 import { getActiveTrail } from "./trail.actions";
+import { editWaypoint } from "./waypoint.actions";
 
 const POSITIONS = createWalk(HOME, 90, 10, 10);
 const getPoints = (app) => getTrailPoints(getWaypoints(app), getTrails(app)[0].id);
@@ -37,6 +45,27 @@ describe("without a trail", () => {
     expect(getWaypoints(app)).toMatchObject([
       { kind: "last_blood", trailId: getActiveTrail(app).id },
     ]);
+  });
+
+  test.each([
+    ["three days later", 3 * DAY_MS, HOME],
+    ["50 km away", MINUTE_MS, { lat: 44.6 }],
+  ])("Mark here %s starts another", async (_description, elapsedMs, position) => {
+    await markBloodAt(app, HOME);
+    app.device.nowMs += elapsedMs;
+    await markBloodAt(app, position);
+    expect(getWaypoints(app).map(({ trailId }) => trailId)).toEqual(
+      getTrails(app).map(({ id }) => id),
+    );
+  });
+
+  test("a recovery that starts late takes over the blood marked since its shot", async () => {
+    const shot = await dropWaypoint(app, { kind: "shot" });
+    app.device.nowMs += MINUTE_MS;
+    await markBloodAt(app, HOME);
+    await startRecovery(app, shot);
+    expect(getTrails(app)).toMatchObject([{ recovery: { shotWaypointId: shot.id } }]);
+    expect(getPoints(app)).toHaveLength(1);
   });
 
   test("Undo removes the point and the trail that it started", async () => {
@@ -79,6 +108,24 @@ describe("in a recovery", () => {
     expect(getWaypoints(app)[0].createdAt).toBe(shot.createdAt);
   });
 
+  test("a later shot time is never earlier after the clock was set back", async () => {
+    app.device.nowMs -= 180 * MINUTE_MS;
+    await shiftShotTime(app, shot.id, 5 * MINUTE_MS);
+    expect(getWaypoints(app)[0].createdAt).toBe(shot.createdAt);
+  });
+
+  test("a stopped recovery stays the active trail", async () => {
+    app.stores.preferences.reset();
+    await pauseRecovery(app, trailId);
+    expect(getActiveTrail(app).id).toBe(trailId);
+  });
+
+  test("the found spot is kept unless taking it back is confirmed", async () => {
+    await markFound(app, trailId);
+    await answerPrompt(app.stores.dialog, reopenRecovery(app, trailId), null);
+    expect(getTrails(app)[0].recovery.found).toMatchObject(HOME);
+  });
+
   test("it carries on when the preferences are lost", async () => {
     app.services.preferences.entries["spoorlight.preferences"] = "{damaged";
     expect(getActiveTrail(await restartApp(app)).id).toBe(trailId);
@@ -98,11 +145,10 @@ describe("in a recovery", () => {
     await flushPromises();
 
     const restarted = await restartApp(app);
-    const stopAgain = restarted.stores.searchPath.getState().startRecording(trailId);
+    restarted.stores.searchPath.getState().loadPath(trailId);
     await flushPromises();
     expect(restarted.stores.searchPath.getState().closedSegments).toEqual([openSegment]);
     expect(getWaypoints(restarted)).toEqual([shot]);
-    stopAgain();
   });
 
   describe("at the free limit", () => {
@@ -116,6 +162,19 @@ describe("in a recovery", () => {
     test("new blood takes the slot of the oldest middle dot", async () => {
       expect(await replaceDot()).toBe("trail_limit");
       expect(getPoints(await restartApp(app))).toMatchObject([POSITIONS[0], ...POSITIONS.slice(2)]);
+    });
+
+    test("a dot with a note is passed over", async () => {
+      await editWaypoint(app, getPoints(app)[1].id, () => ({ note: "Arrow found here" }));
+      await replaceDot();
+      expect(getPoints(app)).toMatchObject([...POSITIONS.slice(0, 2), ...POSITIONS.slice(3)]);
+    });
+
+    test("a sign point is given up when no blood dot is left", async () => {
+      for (const { id } of getPoints(app).slice(1))
+        await editWaypoint(app, id, () => ({ kind: "last_sign" }));
+      await replaceDot();
+      expect(getPoints(app)).toMatchObject([POSITIONS[0], ...POSITIONS.slice(2)]);
     });
 
     test("Undo brings the replaced dot back", async () => {

@@ -5,8 +5,13 @@ import { createTrail, isRecoveryTrail, pauseOtherRecovery } from "@/shared/domai
 import type { Recovery, RecoveryTrail } from "@/shared/interfaces/trail";
 import type { Waypoint } from "@/shared/interfaces/waypoint";
 import type { AppContext } from "../app-context";
+import { confirmLoss } from "./dialog.actions";
+import { focusMap } from "./map.actions";
 import { commitRecords } from "./records.actions";
-import { activateTrail, focusMap, focusTrail } from "./trail.actions";
+import { activateTrail, findTrailToExtend, focusTrail } from "./trail.actions";
+
+/** The outer ring may run under the map's buttons, which keeps the inner rings large. */
+const FITTED_RING_FRACTION = 0.7;
 
 export async function startRecovery(app: AppContext, shot: Waypoint): Promise<void> {
   const findOwnTrail = (): RecoveryTrail | undefined =>
@@ -17,8 +22,11 @@ export async function startRecovery(app: AppContext, shot: Waypoint): Promise<vo
 
   await commitRecords(app, ({ trails, waypoints }) => {
     if (findOwnTrail()) return {};
+    // Blood that was marked since the shot is already on a trail of its own.
+    const current = findTrailToExtend(app, shot);
+    const isSinceShot = current && !current.recovery && current.createdAt > shot.createdAt;
     const trail: RecoveryTrail = {
-      ...createTrail(trails, app.services.clock.now()),
+      ...(isSinceShot ? current : createTrail(trails, app.services.clock.now())),
       recovery: {
         status: "tracking",
         shotWaypointId: shot.id,
@@ -44,8 +52,10 @@ export async function shiftShotTime(
   offsetMs: number,
 ): Promise<void> {
   const nowMs = app.services.clock.now();
-  const shiftTime = (time: string): string =>
-    new Date(Math.min(nowMs, Date.parse(time) + offsetMs)).toISOString();
+  function shiftTime(time: string): string {
+    const latestMs = Math.max(nowMs, Date.parse(time));
+    return new Date(Math.min(latestMs, Date.parse(time) + offsetMs)).toISOString();
+  }
 
   await commitRecords(app, ({ waypoints, trails }) => {
     const shot = findById(waypoints, shotWaypointId);
@@ -79,10 +89,12 @@ export async function updateRecovery(
 export function showLostBlood(app: AppContext, lastPoint: Waypoint): void {
   const [, , outerRadiusM] = getSearchRadiiM(app.stores.preferences.getState().units);
   app.stores.mapView.setState({ lostBloodWaypointId: lastPoint.id });
-  focusMap(app, getCircleVertices(lastPoint, outerRadiusM));
+  app.stores.preferences.setState({ isWeatherCardExpanded: false });
+  focusMap(app, getCircleVertices(lastPoint, outerRadiusM * FITTED_RING_FRACTION));
 }
 
 export async function pauseRecovery(app: AppContext, trailId: string): Promise<void> {
+  app.stores.preferences.setState({ activeTrailId: trailId });
   if (await updateRecovery(app, trailId, { status: "paused" })) {
     app.stores.sheet.getState().closeSheet();
   }
@@ -104,6 +116,12 @@ export async function markFound(app: AppContext, trailId: string): Promise<void>
 
 /** Takes back a mistaken "Found it". */
 export async function reopenRecovery(app: AppContext, trailId: string): Promise<void> {
+  const isConfirmed = await confirmLoss(app, {
+    title: "Not found after all?",
+    message: "The found spot is erased, and this recovery starts again.",
+    confirmLabel: "Erase the spot",
+  });
+  if (!isConfirmed) return;
   const isReopened = await updateRecovery(app, trailId, { status: "paused", found: null });
   if (isReopened && (await activateTrail(app, trailId))) app.stores.sheet.getState().closeSheet();
 }

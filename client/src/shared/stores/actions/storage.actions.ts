@@ -33,7 +33,7 @@ export async function clearAllData(app: AppContext): Promise<void> {
     .concat("saved weather");
   const isConfirmed = await confirmLoss(app, {
     title: "Clear all data?",
-    message: `This deletes ${losses.join(", ")}, saved weather and your settings for good. Your subscription stays.`,
+    message: `This deletes ${losses.join(", ")} and your settings for good. Your subscription stays.`,
     confirmLabel: "Clear everything",
   });
   if (!isConfirmed) return;

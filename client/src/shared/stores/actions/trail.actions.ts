@@ -2,6 +2,7 @@ import { formatCount } from "@/shared/domain/format/numbers";
 import { findById } from "@/shared/domain/records/records";
 import { getTrailPoints } from "@/shared/domain/trails/trail-points";
 import {
+  canExtendTrail,
   findActiveTrail,
   pauseOtherRecovery,
   planDeleteTrail,
@@ -11,6 +12,7 @@ import type { Position } from "@/shared/interfaces/geo";
 import type { Trail } from "@/shared/interfaces/trail";
 import type { AppContext } from "../app-context";
 import type { DialogChoice } from "../prompt.store";
+import { focusMap } from "./map.actions";
 import { commitRecords } from "./records.actions";
 
 export function getActiveTrail({ stores }: AppContext): Trail | undefined {
@@ -18,9 +20,13 @@ export function getActiveTrail({ stores }: AppContext): Trail | undefined {
   return findActiveTrail(trails, stores.preferences.getState().activeTrailId);
 }
 
-export function focusMap({ stores }: AppContext, positions: readonly Position[]): void {
-  if (positions.length === 0) return;
-  stores.mapView.setState({ focusRequest: positions, isFollowingUser: false });
+/** The active trail, unless a point at `position` now would belong to another animal. */
+export function findTrailToExtend(app: AppContext, position: Position): Trail | undefined {
+  const trail = getActiveTrail(app);
+  const { waypoints } = app.stores.records.getState();
+  return trail && canExtendTrail(trail, waypoints, position, app.services.clock.now())
+    ? trail
+    : undefined;
 }
 
 export function focusTrail(app: AppContext, trailId: string): void {

@@ -2,8 +2,8 @@ import type { Feature } from "geojson";
 import { useCallback, useMemo, type ReactNode } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { ellipsizeText } from "@/shared/domain/format/text";
-import { findNearest } from "@/shared/domain/geo/geodesy";
-import { fromWorldPoint } from "@/shared/domain/geo/mercator";
+import { getDistanceM, sortByDistance } from "@/shared/domain/geo/geodesy";
+import { fromWorldPoint, getMetersPerPoint } from "@/shared/domain/geo/mercator";
 import { createPoint } from "@/shared/domain/geo/shapes";
 import { getExtent, projectPath } from "@/shared/domain/geo/viewport";
 import { findLastBlood, getTrailPoints, isMiddleDot } from "@/shared/domain/trails/trail-points";
@@ -19,14 +19,16 @@ import { useActiveTrail } from "@/shared/hooks/use-records";
 import type { Position } from "@/shared/interfaces/geo";
 import type { Waypoint } from "@/shared/interfaces/waypoint";
 import { useApp } from "@/shared/providers/app.provider";
-import { focusMap } from "@/shared/stores/actions/trail.actions";
-import { openWaypoint } from "@/shared/stores/actions/waypoint.actions";
+import { focusMap } from "@/shared/stores/actions/map.actions";
+import { openStackedWaypoints } from "@/shared/stores/actions/waypoint.actions";
 import { colors } from "@/shared/theme";
 import { defineLayer, IMAGE_SCALE, LABEL_PAINT } from "./layers";
 import { MapSource } from "./map-source";
 
 const LAST_BLOOD_SCALE = 1.25;
 const MAX_LABEL_LENGTH = 40;
+/** Pins within this many points of each other can't be told apart by a thumb. */
+const OVERLAP_DISTANCE = 10;
 
 const LAYERS = [
   defineLayer("dot", {
@@ -124,13 +126,18 @@ export function PinSource({ isPressable }: { isPressable: boolean }): ReactNode 
   const handlePress = useCallback(
     (featureIds: string[], position: Position) => {
       const pressedGroups = groups.filter(([waypoint]) => featureIds.includes(waypoint.id));
-      const nearest = findNearest(
-        pressedGroups.map((group) => ({ ...group[0], group })),
-        position,
-      );
+      const pressed = sortByDistance(pressedGroups.flat(), position);
+      const [nearest] = pressed;
       if (!nearest) return;
-      if (nearest.group.length > 1) focusMap(app, nearest.group);
-      else openWaypoint(app, nearest.group[0]);
+      const group = pressedGroups.find((candidate) => candidate.includes(nearest));
+      if (group && group.length > 1) return focusMap(app, group);
+
+      const { zoom } = app.stores.mapView.getState().camera;
+      const overlapM = OVERLAP_DISTANCE * getMetersPerPoint(nearest.lat, zoom);
+      void openStackedWaypoints(
+        app,
+        pressed.filter((waypoint) => getDistanceM(nearest, waypoint) <= overlapM),
+      );
     },
     [app, groups],
   );

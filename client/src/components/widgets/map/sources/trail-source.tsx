@@ -60,25 +60,29 @@ function createTrailFeatures(trail: Trail, waypoints: readonly Waypoint[]): Feat
     const flightEnd = getDestination(shot, FLIGHT_LINE_LENGTH_M, flightBearingDeg);
     features.push(...createLines([shot, flightEnd], { role: "flight" }));
   }
-  if (found) {
-    features.push(...createLines([...points.slice(-1), found], { role: "link" }));
-    features.push(createPoint(found, { role: "found", id: trail.id }));
-  }
+  if (found) features.push(...createLines([...points.slice(-1), found], { role: "link" }));
   return features;
 }
 
-/** The active trail, and the one last chosen in the Trails list. */
+function createFoundPins(trails: readonly Trail[]): Feature[] {
+  return trails.flatMap(({ id, recovery }) =>
+    recovery?.found ? createPoint(recovery.found, { role: "found", id }) : [],
+  );
+}
+
+/** The active trail, the one last chosen in the Trails list, and every found animal. */
 export function TrailSource(): ReactNode {
   const openSheet = useAppStore("sheet", (state) => state.openSheet);
   const waypoints = useAppStore("records", (state) => state.waypoints);
+  const trails = useAppStore("records", (state) => state.trails);
   const activeTrail = useActiveTrail();
   const focusedTrail = useTrail(useAppStore("mapView", (state) => state.focusedTrailId));
   const features = useMemo(
     () =>
-      [...new Set([focusedTrail, activeTrail])].flatMap((trail) =>
-        trail ? createTrailFeatures(trail, waypoints) : [],
-      ),
-    [focusedTrail, activeTrail, waypoints],
+      [...new Set([focusedTrail, activeTrail])]
+        .flatMap((trail) => (trail ? createTrailFeatures(trail, waypoints) : []))
+        .concat(createFoundPins(trails)),
+    [focusedTrail, activeTrail, trails, waypoints],
   );
 
   function handlePress([foundTrailId]: string[]): void {
