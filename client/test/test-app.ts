@@ -5,13 +5,14 @@ import { createAppContext } from "@/shared/stores/app-context";
 import { createTestServices, HOME } from "./test-services";
 
 export async function createTestApp(overrides = {}) {
-  const { services, device } = await createTestServices(overrides);
-  return { ...(await createAppContext(services)), device };
+  return restartApp(await createTestServices(overrides));
 }
 
 /** A new app on the same database and preferences. */
-export async function restartApp(app) {
-  return { ...(await createAppContext(app.services)), device: app.device };
+export async function restartApp({ services, device }) {
+  const app = await createAppContext(services);
+  await app.stores.records.getState().load();
+  return { ...app, device };
 }
 
 export function flushPromises() {

@@ -30,7 +30,7 @@ export function SliderBar({ label, value, min, max, onChange }: SliderBarProps):
       className={TILE_SURFACE}
     >
       <View
-        className="absolute bottom-0 left-0 top-0 border-t-4 border-accent bg-accent-fill"
+        className="absolute bottom-0 left-0 top-0 border-b-4 border-accent bg-accent-fill"
         style={{ width: `${fraction * 100}%` }}
       />
       <Text variant="label" selectable={false} className="pl-5">

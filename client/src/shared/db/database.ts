@@ -16,7 +16,9 @@ export interface Database {
 
 // secure_delete zeroes deleted rows. A rollback journal is removed at commit, whereas a
 // write-ahead log would keep deleted coordinates until its next checkpoint.
+// Every waypoint is read at start-up, which large pages do in fewer file reads.
 const CONNECTION_PRAGMAS = `
+  PRAGMA page_size = 16384;
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
   PRAGMA journal_mode = DELETE;

@@ -62,7 +62,7 @@ export interface AppContext {
   isPremium(): boolean;
 }
 
-/** Opens the database and loads what the first screen needs. Rejects when records can't be read. */
+/** Opens the database and loads the settings. The caller loads `stores.records`. */
 export async function createAppContext(services: Services): Promise<AppContext> {
   const { backend, clipFiles, clock } = services;
   const toast = createToastStore();
@@ -110,6 +110,5 @@ export async function createAppContext(services: Services): Promise<AppContext> 
       return cached ? clipFiles.getPlayableUri(cached.localFile) : backend.getAudioUrl(call);
     }),
   };
-  await stores.records.getState().load();
   return { services, database, stores, isPremium };
 }

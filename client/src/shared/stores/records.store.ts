@@ -41,8 +41,9 @@ export function createRecordsStore(database: Database, isPremium: () => boolean)
 
     load: () =>
       enqueue(async () => {
-        const trails = await database.read(trailRepository.list);
-        const waypoints = await database.read(waypointRepository.list);
+        const [waypoints, trails] = await database.read((connection) =>
+          Promise.all([waypointRepository.list(connection), trailRepository.list(connection)]),
+        );
         set({ waypoints, trails });
       }),
 

@@ -1,6 +1,12 @@
 import fc from "fast-check";
 import { getCompassPoint, getShortestTurnDeg } from "./angles";
-import { getBearingDeg, getDestination, getDistanceM, getPathLengthM } from "./geodesy";
+import {
+  getBearingDeg,
+  getDestination,
+  getDistanceM,
+  getPathLengthM,
+  sortByDistance,
+} from "./geodesy";
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
@@ -57,6 +63,18 @@ describe.each([
         const bearingDeg = getBearingDeg(from, to);
         expect(bearingDeg >= 0 && bearingDeg < 360).toBe(true);
         expect(getShortestTurnDeg(bearingDeg, computeBearingDeg(from, to))).toBeCloseTo(0, 4);
+      }),
+    );
+  });
+
+  test("sorting by distance keeps every position, nearest first", () => {
+    fc.assert(
+      fc.property(position, fc.array(position), (origin, positions) => {
+        const measureAll = (items) => items.map((item) => getDistanceM(origin, item));
+        const expectedM = measureAll(positions).sort((left, right) => left - right);
+        expect(measureAll(sortByDistance(positions, origin))).toEqual(
+          expectedM.map((distanceM) => expect.closeTo(distanceM, 1)),
+        );
       }),
     );
   });

@@ -48,8 +48,9 @@ export function sortByDistance<Item extends Position>(
   items: readonly Item[],
   origin: Position,
 ): Item[] {
-  return items
-    .map((item) => ({ item, distanceM: getDistanceM(origin, item) }))
-    .sort((left, right) => left.distanceM - right.distanceM)
-    .map(({ item }) => item);
+  // Each key holds centimetres and the item's index, so the native numeric sort needs no comparator.
+  const keys = new Float64Array(
+    items.map((item, index) => Math.round(getDistanceM(origin, item) * 100) * items.length + index),
+  );
+  return [...keys.sort()].map((key) => items[key % items.length] as Item);
 }
