@@ -101,6 +101,9 @@ export function MapWeatherCard(): ReactNode {
             selectedHour={selectedHour}
             onSelectHour={(hour) => mapView.setState({ scentHourTime: hour.time })}
           />
+          <Text variant="compact" className="px-4 text-center font-regular text-quiet">
+            {forecast.snapshot.credit.text}
+          </Text>
         </View>
       )}
     </View>
