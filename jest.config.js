@@ -32,6 +32,8 @@ const sharedConfig = {
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: "100%",
   projects: [
     {
       ...sharedConfig,

@@ -1,5 +1,6 @@
 import { defineConfig } from "@playwright/test";
 import which from "which";
+import type { PhoneSimulation } from "./dev/src/simulator/simulator";
 
 const PORT = Number(process.env.E2E_PORT ?? 18_081);
 const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
@@ -12,7 +13,7 @@ function findChromium(): string {
   return executablePath;
 }
 
-export default defineConfig<{ textScale: number }>({
+export default defineConfig<{ phoneDefaults: Partial<PhoneSimulation> }>({
   testDir: "e2e",
   fullyParallel: true,
   forbidOnly: true,
@@ -30,8 +31,20 @@ export default defineConfig<{ textScale: number }>({
     },
   },
   projects: [
+    {
+      // For `npm test`. Software WebGL is slow, so only tests that ask for the map get one.
+      name: "quick",
+      use: {
+        viewport: { width: 360, height: 640 },
+        phoneDefaults: { hasMap: false },
+        contextOptions: { reducedMotion: "reduce" },
+      },
+    },
     { name: "360x640", use: { viewport: { width: 360, height: 640 } } },
-    { name: "360x640-large-text", use: { viewport: { width: 360, height: 640 }, textScale: 1.3 } },
+    {
+      name: "360x640-large-text",
+      use: { viewport: { width: 360, height: 640 }, phoneDefaults: { textScale: 1.3 } },
+    },
     { name: "390x844", use: { viewport: { width: 390, height: 844 } } },
     { name: "430x932", use: { viewport: { width: 430, height: 932 } } },
   ],

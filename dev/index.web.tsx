@@ -8,9 +8,9 @@ import { SimulatorFrame } from "./src/simulator/simulator-frame";
 
 const parameters = new URLSearchParams(window.location.search);
 const usesBrowserDevices = parameters.get("devices") === "browser";
-const services = createBrowserServices(usesBrowserDevices);
 
-void installScenario(parameters.get("scenario"), services).then(() => {
+void installScenario(parameters.get("scenario")).then(() => {
+  const services = createBrowserServices(usesBrowserDevices);
   if (usesBrowserDevices) simulator.camera.setState({ source: "webcam" });
   registerRootComponent(() => (
     <SimulatorFrame>

@@ -13,10 +13,10 @@ test("damaged preferences are reported, and every waypoint is still there", asyn
   await expect(app.getText("10/10")).toBeVisible();
 });
 
-test("a database that can't be opened is reported", async ({ app, context, textScale }) => {
+test("a database that can't be opened is reported", async ({ app, context, phoneDefaults }) => {
   await app.open();
   // The first page holds the only lock on the file.
-  const secondApp = new AppDriver(await context.newPage(), textScale);
+  const secondApp = new AppDriver(await context.newPage(), phoneDefaults);
   await secondApp.page.goto("/");
   await expect(secondApp.getText("Can’t open your records")).toBeVisible();
   await secondApp.checkScreen("database-error");

@@ -12,7 +12,7 @@ async function countColors(page) {
 }
 
 async function openNewArea(app) {
-  await app.open();
+  await app.openWithMap();
   await waitForMapIdle(app.page);
   await app.tap("Offline areas");
   await app.checkScreen("offline-empty");

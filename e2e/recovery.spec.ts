@@ -19,7 +19,10 @@ async function followBlood(app, pointCount, bearingDeg) {
 }
 
 test("the whole recovery works offline, with GPS scatter and a reload", async ({ app, page }) => {
-  await app.open({ field: { hasScatter: true, headingDeg: 90 }, phone: { hasSignal: false } });
+  await app.openWithMap({
+    field: { hasScatter: true, headingDeg: 90 },
+    phone: { hasSignal: false },
+  });
   const trailBar = page.getByTestId("trail-bar");
   await app.dropWaypoint("Vehicle", "Truck");
   await app.walk(300, 0);
@@ -109,7 +112,7 @@ test("the wait warns of rain in the cached forecast", async ({ app, page }) => {
 });
 
 test("ground walked on another tab is shaded too", async ({ app, page }) => {
-  await app.open({ scenario: "sample-hunt" });
+  await app.openWithMap({ scenario: "sample-hunt" });
   await app.openTab("Settings");
   for (let bearingDeg = 90; bearingDeg < 330; bearingDeg += 12) await app.walk(8, bearingDeg);
   await app.openTab("Map");

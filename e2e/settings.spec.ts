@@ -94,7 +94,7 @@ test("no request carries a note, a waypoint id or a coordinate finer than 0.01°
   page,
 }) => {
   const requests = recordRequests(page, /^http(?!.*\/(tiles|_expo|assets)\/)/);
-  await app.open({ scenario: "sample-hunt", camera: { access: "granted" } });
+  await app.openWithMap({ scenario: "sample-hunt", camera: { access: "granted" } });
   await app.dropWaypoint("Stand", "Secret hollow");
   await app.openList("Waypoints");
   await app.tap(/^Secret hollow/);

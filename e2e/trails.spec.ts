@@ -4,7 +4,7 @@ import { getCamera, getDrawnFeatures, getSourceFeatures, waitForMapIdle } from "
 const LONGEST_NAME = "The wide ten-point from the north ridges";
 
 test("acceptance 4, trail length: two points 120 m apart are linked", async ({ app, page }) => {
-  await app.open();
+  await app.openWithMap();
   await app.dropWaypoint("First blood");
   await app.walk(120, 45);
   await app.tap("Drop");

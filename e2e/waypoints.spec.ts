@@ -16,7 +16,7 @@ const LONGEST_NOTE = "Big white oak above the second creek bend, east side\n".pa
 );
 
 test("acceptance 1, empty start: no waypoints, 0/10 and a hint", async ({ app, page }) => {
-  await app.open();
+  await app.openWithMap();
   await expect(app.getText("0/10")).toBeVisible();
   await expect(app.getText("Tap Drop to mark where you stand")).toBeVisible();
   await expect.poll(() => getDrawnFeatures(page, "user-circle")).toHaveLength(1);
@@ -28,7 +28,7 @@ test("acceptance 2, dropping a waypoint: a stand appears at the fix with ±8 m",
   app,
   page,
 }) => {
-  await app.open();
+  await app.openWithMap();
   await app.tap("Drop");
   await app.tap("Stand", "radio");
   await app.checkScreen("drop-sheet");
@@ -116,7 +116,7 @@ test("each kind of missing location access has its own explanation", async ({ ap
 });
 
 test("a long press places a waypoint without location", async ({ app, page }) => {
-  await app.open({ field: { access: "denied" } });
+  await app.openWithMap({ field: { access: "denied" } });
   await app.waitForTapGuard();
   await longPressMap(page, 150, 140);
   await expect(app.getSheet()).toContainText("Placed on map");
@@ -125,7 +125,7 @@ test("a long press places a waypoint without location", async ({ app, page }) =>
 });
 
 test("the map reopens where it was left, on the same layer", async ({ app, page }) => {
-  await app.open({ scenario: "sample-hunt" });
+  await app.openWithMap({ scenario: "sample-hunt" });
   await expect.poll(() => getSourceFeatures(page, "scent", "scent")).not.toEqual([]);
   await app.checkScreen("map-terrain");
   await app.tap("Map layer: Terrain");
@@ -160,7 +160,7 @@ test("the waypoint list is searchable and sorted nearest first", async ({ app, p
 });
 
 test("10,000 waypoints are drawn as counted groups when zoomed out", async ({ app, page }) => {
-  await app.open({ scenario: "ten-thousand" });
+  await app.openWithMap({ scenario: "ten-thousand" });
   await moveMap(page, { center: [CENTRAL_TIME_HOME.lon, CENTRAL_TIME_HOME.lat], zoom: 11 });
   await expect
     .poll(async () => (await getDrawnFeatures(page, "group-circle")).length)
@@ -170,7 +170,7 @@ test("10,000 waypoints are drawn as counted groups when zoomed out", async ({ ap
 });
 
 test("GPS and compass updates redraw the position and never the pins", async ({ app, page }) => {
-  await app.open({ scenario: "free-limit" });
+  await app.openWithMap({ scenario: "free-limit" });
   expect(await countPinRebuilds(app, 5)).toBe(0);
   await expect
     .poll(() => getDrawnFeatures(page, "heading-symbol"))
@@ -178,7 +178,7 @@ test("GPS and compass updates redraw the position and never the pins", async ({ 
 });
 
 test("tapping two pins on one spot asks which to open", async ({ app, page }) => {
-  await app.open();
+  await app.openWithMap();
   await app.dropWaypoint("Stand");
   await app.dropWaypoint("Vehicle");
   await app.waitForTapGuard();

@@ -101,7 +101,7 @@ test("shooting-hour offsets give a countdown", async ({ app }) => {
 });
 
 test("choosing an hour on the map card swings the scent cone", async ({ app, page }) => {
-  await app.open({ scenario: "sample-hunt" });
+  await app.openWithMap({ scenario: "sample-hunt" });
   await expect.poll(() => getConeDirection(page)).toBe("SE");
   await app.tap(/^NW \d+ km\/h/);
   await page

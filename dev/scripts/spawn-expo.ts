@@ -1,5 +1,6 @@
 import { spawn, type ChildProcess } from "node:child_process";
 import { copyFileSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 
 export const DEV_DIRECTORY = path.join(__dirname, "..");
@@ -18,7 +19,9 @@ export function spawnExpo(args: string[], environment: Record<string, string> = 
     require.resolve("canvaskit-wasm/bin/full/canvaskit.wasm"),
     path.join(DEV_DIRECTORY, "public/canvaskit.wasm"),
   );
-  return spawn(process.execPath, [require.resolve("expo/bin/cli"), ...args], {
+  // Metro's default is one worker on a two-core machine.
+  const workerArgs = ["--max-workers", String(availableParallelism())];
+  return spawn(process.execPath, [require.resolve("expo/bin/cli"), ...args, ...workerArgs], {
     cwd: DEV_DIRECTORY,
     env: { ...process.env, ...OFFLINE_ENVIRONMENT, ...environment },
     stdio: ["ignore", "pipe", "inherit"],

@@ -13,12 +13,12 @@ export const PREMIUM_ACCOUNT = {
 export class AppDriver {
   constructor(
     readonly page: Page,
-    readonly textScale = 1,
+    readonly phoneDefaults = {},
   ) {}
 
   /** Every option but `scenario` is the initial state of the simulator store of that name. */
   async open({ scenario = "", ...simulation } = {}) {
-    const phone = { textScale: this.textScale, ...simulation.phone };
+    const phone = { ...this.phoneDefaults, ...simulation.phone };
     await this.page.addInitScript(
       (stores) => {
         for (const [name, state] of Object.entries(stores)) {
@@ -29,6 +29,10 @@ export class AppDriver {
     );
     await this.page.goto(scenario ? `/?scenario=${scenario}` : "/");
     await this.getButton("Drop").waitFor();
+  }
+
+  async openWithMap(options = {}) {
+    await this.open({ ...options, phone: { hasMap: true, ...options.phone } });
   }
 
   async reload() {

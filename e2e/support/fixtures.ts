@@ -5,11 +5,12 @@ const LOOPBACK_HOSTS = ["127.0.0.1", "localhost", ""];
 
 /** Every test fails on a console error, an uncaught exception or a request off loopback. */
 export const test = base.extend({
-  textScale: [1, { option: true }],
+  /** The initial state of the simulator's `phone` store. */
+  phoneDefaults: [{}, { option: true }],
   /** For tests that make a request fail, which Chromium itself reports on the console. */
   expectsFailedRequests: [false, { option: true }],
 
-  app: async ({ page, textScale, expectsFailedRequests }, runTest) => {
+  app: async ({ page, phoneDefaults, expectsFailedRequests }, runTest) => {
     const problems = [];
     page.on("pageerror", (error) => problems.push(`uncaught: ${error.stack}`));
     page.on("console", (message) => {
@@ -21,7 +22,7 @@ export const test = base.extend({
       const { hostname } = new URL(request.url());
       if (!LOOPBACK_HOSTS.includes(hostname)) problems.push(`off loopback: ${request.url()}`);
     });
-    await runTest(new AppDriver(page, textScale));
+    await runTest(new AppDriver(page, phoneDefaults));
     expect(problems).toEqual([]);
   },
 });

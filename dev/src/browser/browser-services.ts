@@ -83,6 +83,7 @@ async function getFreeBytes(): Promise<number> {
 }
 
 export function createBrowserServices(usesBrowserDevices: boolean): Services {
+  const { hasMap } = simulator.phone.getState();
   const tileServer = { url: window.location.origin, isReachable: hasSignal };
   return {
     clock: simulatedClock,
@@ -99,7 +100,7 @@ export function createBrowserServices(usesBrowserDevices: boolean): Services {
     documents: browserDocuments,
     backend,
     billing: createSampleBilling(simulatedClock, hasSignal),
-    map: createMapLibreEngine(tileServer),
-    offlineMaps: createCacheStorageEngine(tileServer, getFreeBytes),
+    map: hasMap ? createMapLibreEngine(tileServer) : null,
+    offlineMaps: hasMap ? createCacheStorageEngine(tileServer, getFreeBytes) : null,
   };
 }

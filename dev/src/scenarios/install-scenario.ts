@@ -1,9 +1,10 @@
 import { DAY_MS } from "@spoorlight/common/durations";
+import { databaseService } from "@/device/database.service";
 import { openDatabase } from "@/shared/db/database";
 import type { Records } from "@/shared/domain/records/records";
-import type { Services } from "@/shared/interfaces/services/services";
 import { createRecordsStore } from "@/shared/stores/records.store";
-import { simulator } from "../simulator/simulator";
+import { loadSimulatorStores } from "../simulator/create-simulator-store";
+import { simulatedClock, simulator } from "../simulator/simulator";
 import { HOME_POSITION } from "./home-position";
 import { createSampleHunt } from "./sample-hunt";
 import { createScatteredRecords } from "./sample-records";
@@ -45,14 +46,15 @@ export function reinstallApp(): void {
 }
 
 /** Replaces the app's data when `name` differs from the last load's, so a reload loses nothing. */
-export async function installScenario(name: string | null, services: Services): Promise<void> {
+export async function installScenario(name: string | null): Promise<void> {
+  await loadSimulatorStores();
   if (localStorage.getItem(REINSTALL_KEY)) await deleteAppData();
   localStorage.removeItem(REINSTALL_KEY);
   if ((name ?? "") === (localStorage.getItem(INSTALLED_SCENARIO_KEY) ?? "")) return;
 
   await deleteAppData();
   const scenario = SCENARIOS[name ?? ""];
-  const nowMs = services.clock.now();
+  const nowMs = simulatedClock.now();
   const subscription = {
     plan: "yearly",
     inTrial: false,
@@ -64,7 +66,7 @@ export async function installScenario(name: string | null, services: Services): 
   });
   simulator.field.setState({ position: HOME_POSITION });
   if (scenario) {
-    const records = createRecordsStore(await openDatabase(services.database), () => true);
+    const records = createRecordsStore(await openDatabase(databaseService), () => true);
     await records.getState().commit(() => scenario.createRecords(nowMs));
   }
   localStorage.setItem(INSTALLED_SCENARIO_KEY, name ?? "");

@@ -36,6 +36,7 @@ export function PhoneSection(): ReactNode {
           Failing: "failing",
         }}
       />
+      <Select label="Map, on reload" store={phone} field="hasMap" options={YES_NO} />
       <Select label="Disk full" store={phone} field="isDiskFull" options={YES_NO} />
       <Select
         label="Text size"

@@ -22,6 +22,8 @@ export interface FieldSimulation {
 
 export interface PhoneSimulation {
   hasSignal: boolean;
+  /** False is a build without a Mapbox token. It is read at start-up. */
+  hasMap: boolean;
   clockOffsetMs: number;
   isDiskFull: boolean;
   textScale: number;
@@ -50,6 +52,7 @@ export const simulator = {
   }),
   phone: createSimulatorStore<PhoneSimulation>("phone", {
     hasSignal: true,
+    hasMap: true,
     clockOffsetMs: 0,
     isDiskFull: false,
     textScale: 1,
