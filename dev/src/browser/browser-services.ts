@@ -24,12 +24,12 @@ import { simulatedCompass, simulatedLocation } from "./simulated-sensors";
 
 const network: NetworkService = {
   watchConnectivity(listener) {
-    const notify = (): void => listener(hasSignal());
+    const notifyListener = (): void => listener(hasSignal());
     const controller = new AbortController();
-    window.addEventListener("online", notify, controller);
-    window.addEventListener("offline", notify, controller);
-    const unsubscribe = simulator.phone.subscribe(notify);
-    notify();
+    window.addEventListener("online", notifyListener, controller);
+    window.addEventListener("offline", notifyListener, controller);
+    const unsubscribe = simulator.phone.subscribe(notifyListener);
+    notifyListener();
     return () => {
       controller.abort();
       unsubscribe();

@@ -89,9 +89,9 @@ export function useWeatherRefresh(position: Position | undefined, maxAgeMs: numb
 
   useEffect(() => {
     if (!position || !isScreenActive || !isOnline) return;
-    const refresh = (): void => void refreshIfOlder(position, maxAgeMs);
-    refresh();
-    const timer = setInterval(refresh, MINUTE_MS);
+    const refreshPlace = (): void => void refreshIfOlder(position, maxAgeMs);
+    refreshPlace();
+    const timer = setInterval(refreshPlace, MINUTE_MS);
     return () => clearInterval(timer);
   }, [position, maxAgeMs, isScreenActive, isOnline, refreshIfOlder]);
 }

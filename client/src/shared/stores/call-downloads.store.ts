@@ -41,8 +41,8 @@ export function createCallDownloadsStore(
     }
 
     async function fetchClip(call: CallReference, controller: AbortController): Promise<void> {
-      const abort = (): void => controller.abort();
-      let stallTimer = setTimeout(abort, STALL_TIMEOUT_MS);
+      const abortDownload = (): void => controller.abort();
+      let stallTimer = setTimeout(abortDownload, STALL_TIMEOUT_MS);
       const byteCount = await clipFiles
         .downloadFile({
           url: backend.getAudioUrl(call),
@@ -50,7 +50,7 @@ export function createCallDownloadsStore(
           signal: controller.signal,
           onProgress(writtenBytes) {
             clearTimeout(stallTimer);
-            stallTimer = setTimeout(abort, STALL_TIMEOUT_MS);
+            stallTimer = setTimeout(abortDownload, STALL_TIMEOUT_MS);
             setProgress(call.id, Math.min(1, writtenBytes / call.bytes));
           },
         })

@@ -47,7 +47,7 @@ export function createCompassStore(
       if (hasTrueHeading !== (trueHeadingDeg !== null)) {
         hasTrueHeading = trueHeadingDeg !== null;
         set({ heading: null });
-        motionWatch.reconcile();
+        motionWatch.reconcileState();
       }
       if (trueHeadingDeg === null) return;
       const isReliable = accuracyGrade >= MIN_RELIABLE_ACCURACY_GRADE;
@@ -75,9 +75,9 @@ export function createCompassStore(
       startWatch,
       () => deviceStatus.getState().isForeground && location.getState().access === "granted",
     );
-    deviceStatus.subscribe(watch.reconcile);
+    deviceStatus.subscribe(watch.reconcileState);
     location.subscribe((state, previous) => {
-      if (state.access !== previous.access) watch.reconcile();
+      if (state.access !== previous.access) watch.reconcileState();
     });
 
     return { heading: null, isUnavailable: false, acquireWatch: watch.acquire };

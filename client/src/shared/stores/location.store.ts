@@ -57,7 +57,7 @@ export function createLocationStore(
 
     function setAccess(access: LocationAccess): void {
       if (access !== get().access) set({ access });
-      positionWatch.reconcile();
+      positionWatch.reconcileState();
     }
 
     // No platform event reports a silent watch, a revoked permission or GPS switched off.
@@ -75,8 +75,8 @@ export function createLocationStore(
     }, isForeground);
 
     deviceStatus.subscribe(() => {
-      positionWatch.reconcile();
-      watchdog.reconcile();
+      positionWatch.reconcileState();
+      watchdog.reconcileState();
     });
 
     return {

@@ -5,8 +5,8 @@ export interface SharedWatch {
   /** Registers a consumer until the returned function is called. */
   acquire(): Unsubscribe;
   /** Starts or stops the watch after `isAllowed` may have changed. Retries a failed start. */
-  reconcile(): void;
-  /** Drops a watch that has reported an error, so that the next `reconcile` starts another. */
+  reconcileState(): void;
+  /** Drops a watch that has reported an error, so that the next `reconcileState` starts another. */
   invalidate(): void;
 }
 
@@ -19,14 +19,14 @@ export function createSharedWatch(
   let consumerCount = 0;
   let unsubscribe: Unsubscribe | null = null;
 
-  function stop(): void {
+  function stopWatch(): void {
     unsubscribe?.();
     unsubscribe = null;
   }
 
-  function reconcile(): void {
+  function reconcileState(): void {
     void enqueue(async () => {
-      if (consumerCount === 0 || !isAllowed()) stop();
+      if (consumerCount === 0 || !isAllowed()) stopWatch();
       else unsubscribe ??= await start().catch(() => null);
     });
   }
@@ -34,13 +34,13 @@ export function createSharedWatch(
   return {
     acquire() {
       consumerCount += 1;
-      reconcile();
+      reconcileState();
       return () => {
         consumerCount -= 1;
-        reconcile();
+        reconcileState();
       };
     },
-    reconcile,
-    invalidate: () => void enqueue(async () => stop()),
+    reconcileState,
+    invalidate: () => void enqueue(async () => stopWatch()),
   };
 }

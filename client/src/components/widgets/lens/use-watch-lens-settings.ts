@@ -16,10 +16,10 @@ export function useWatchLensSettings(): LensViewProps["watchSettings"] {
 
   return useCallback(
     (listener) => {
-      const notify = (stored: LensSettings): void =>
+      const notifyListener = (stored: LensSettings): void =>
         listener(getEffectiveLensSettings(stored, isPremium));
-      notify(lensSettings.getState());
-      return lensSettings.subscribe(notify);
+      notifyListener(lensSettings.getState());
+      return lensSettings.subscribe(notifyListener);
     },
     [lensSettings, isPremium],
   );

@@ -56,13 +56,13 @@ export function fitCamera(
 /** The ground under `rect` on a north-up map. */
 export function unprojectRect(rect: ScreenRect, camera: MapCamera, viewport: Size): Bounds {
   const center = toWorldPoint(camera.center);
-  const unproject = (screenX: number, screenY: number): Position =>
+  const unprojectPoint = (screenX: number, screenY: number): Position =>
     fromWorldPoint({
       x: center.x + (screenX - viewport.width / 2) / getWorldSize(camera.zoom),
       y: clamp(center.y + (screenY - viewport.height / 2) / getWorldSize(camera.zoom), 0, 1),
     });
-  const northWest = unproject(rect.left, rect.top);
-  const southEast = unproject(rect.right, rect.bottom);
+  const northWest = unprojectPoint(rect.left, rect.top);
+  const southEast = unprojectPoint(rect.right, rect.bottom);
   return { north: northWest.lat, west: northWest.lon, south: southEast.lat, east: southEast.lon };
 }
 

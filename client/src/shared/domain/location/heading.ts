@@ -15,7 +15,7 @@ export const MIN_RELIABLE_ACCURACY_GRADE = 2;
 const MIN_EARTH_FIELD_MICROTESLA = 20;
 const MAX_EARTH_FIELD_MICROTESLA = 70;
 
-function cross(left: Vector3, right: Vector3): Vector3 {
+function getCrossProduct(left: Vector3, right: Vector3): Vector3 {
   return {
     x: left.y * right.z - left.z * right.y,
     y: left.z * right.x - left.x * right.z,
@@ -33,8 +33,8 @@ export function computeHeading(
   position: Position,
   date: Date,
 ): Heading {
-  const east = cross(magneticField, up);
-  const north = cross(up, east);
+  const east = getCrossProduct(magneticField, up);
+  const north = getCrossProduct(up, east);
   // The x axis stays level at any pitch, so this holds from flat to upright.
   const magneticDeg = toDegrees(Math.atan2(-north.x / getMagnitude(up), east.x));
   const fieldStrength = getMagnitude(magneticField);
