@@ -1,3 +1,5 @@
+import { clamp } from "@/shared/domain/math";
+
 /** Wind, pressure and rain, under the source's variable names. */
 export interface ModelValues {
   wind_speed_10m: number;
@@ -17,7 +19,7 @@ const RAIN_MM = [0.4, 1.6, 2.8, 1.2, 0.3];
 
 /** Rises linearly from 0 at `startHour` to 1 at `endHour`. */
 function getProgress(hourOffset: number, startHour: number, endHour: number): number {
-  return Math.min(1, Math.max(0, (hourOffset - startHour) / (endHour - startHour)));
+  return clamp((hourOffset - startHour) / (endHour - startHour), 0, 1);
 }
 
 export function simulateFront(hourOffset: number): ModelValues {

@@ -72,7 +72,7 @@ export function PaywallOverlay({ reason }: { reason: PaywallReason }): ReactNode
           <Notice text="Plans aren’t available in this build." />
         )}
       </ScrollView>
-      {restore.data && <Notice text={restore.data.message} className="mx-4 mt-2" />}
+      {restore.data && <Notice text={restore.data} className="mx-4 mt-2" />}
       <View className="flex-row px-4 pb-1">
         {services.billing && (
           <Button

@@ -18,6 +18,7 @@ import { WindRose } from "@/components/widgets/weather/wind-rose";
 import { useStartNavigation } from "@/routers/use-routes";
 import { joinDetails } from "@/shared/domain/format/text";
 import { formatDateTime } from "@/shared/domain/format/time";
+import { findTrailOfShot } from "@/shared/domain/trails/trails";
 import { getPinLabel, getWaypointTitle, KIND_LABELS } from "@/shared/domain/waypoints/kinds";
 import { useAppStore } from "@/shared/hooks/use-app-store";
 import { useMinute } from "@/shared/hooks/use-clock";
@@ -37,8 +38,9 @@ export function WaypointOverlay({ waypoint }: { waypoint: Waypoint }): ReactNode
   const nowMs = useMinute();
   const { formatPosition, formatAccuracy, formatAltitude } = useFormatter();
   const { id: waypointId, kind, note, altitudeM } = waypoint;
-  const hasRecovery = useAppStore("records", ({ trails }) =>
-    trails.some((trail) => trail.recovery?.shotWaypointId === waypointId),
+  const hasRecovery = useAppStore(
+    "records",
+    ({ trails }) => findTrailOfShot(trails, waypointId) !== undefined,
   );
 
   async function copyCoordinates(): Promise<void> {

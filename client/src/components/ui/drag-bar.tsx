@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { clamp } from "@/shared/domain/math";
 import { useLayoutSize } from "@/shared/hooks/use-layout-size";
 import { mergeClasses } from "./merge-classes";
 
@@ -21,7 +22,7 @@ interface DragBarProps {
 export function DragBar(props: DragBarProps): ReactNode {
   const { label, valueText, fraction, onChange, className, children } = props;
   const [{ width }, handleLayout] = useLayoutSize();
-  const changeFraction = (next: number): void => onChange(Math.min(1, Math.max(0, next)));
+  const changeFraction = (next: number): void => onChange(clamp(next, 0, 1));
   const gesture = Gesture.Pan()
     .runOnJS(true)
     .enabled(width > 0)

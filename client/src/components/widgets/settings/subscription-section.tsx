@@ -85,7 +85,7 @@ export function SubscriptionSection(): ReactNode {
       <LinkRow
         icon={RefreshCw}
         title="Restore"
-        detail={restore.isPending ? "Asking the store…" : restore.data?.message}
+        detail={restore.isPending ? "Asking the store…" : restore.data}
         onPress={() => restore.mutate()}
       />
     </TileGroup>

@@ -44,6 +44,15 @@ export function findTrackedTrail(trails: readonly Trail[]): RecoveryTrail | unde
   return trails.filter(isRecoveryTrail).find((trail) => trail.recovery.status === "tracking");
 }
 
+export function findTrailOfShot(
+  trails: readonly Trail[],
+  shotWaypointId: string,
+): RecoveryTrail | undefined {
+  return trails
+    .filter(isRecoveryTrail)
+    .find((trail) => trail.recovery.shotWaypointId === shotWaypointId);
+}
+
 /** A running recovery wins over the preference, so losing the preference can't interrupt it. */
 export function findActiveTrail(
   trails: readonly Trail[],

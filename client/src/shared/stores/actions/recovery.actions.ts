@@ -1,7 +1,12 @@
 import { getCircleVertices } from "@/shared/domain/geo/shapes";
 import { findById } from "@/shared/domain/records/records";
 import { getSearchRadiiM } from "@/shared/domain/recovery/search-rings";
-import { createTrail, isRecoveryTrail, pauseOtherRecovery } from "@/shared/domain/trails/trails";
+import {
+  createTrail,
+  findTrailOfShot,
+  isRecoveryTrail,
+  pauseOtherRecovery,
+} from "@/shared/domain/trails/trails";
 import type { Recovery, RecoveryTrail } from "@/shared/interfaces/trail";
 import type { Waypoint } from "@/shared/interfaces/waypoint";
 import type { AppContext } from "../app-context";
@@ -14,14 +19,8 @@ import { activateTrail, findTrailToExtend, focusTrail } from "./trail.actions";
 const FITTED_RING_FRACTION = 0.7;
 
 export async function startRecovery(app: AppContext, shot: Waypoint): Promise<void> {
-  const findOwnTrail = (): RecoveryTrail | undefined =>
-    app.stores.records
-      .getState()
-      .trails.filter(isRecoveryTrail)
-      .find((trail) => trail.recovery.shotWaypointId === shot.id);
-
   await commitRecords(app, ({ trails, waypoints }) => {
-    if (findOwnTrail()) return {};
+    if (findTrailOfShot(trails, shot.id)) return {};
     // Blood that was marked since the shot is already on a trail of its own.
     const current = findTrailToExtend(app, shot);
     const isSinceShot = current && !current.recovery && current.createdAt > shot.createdAt;
@@ -39,7 +38,7 @@ export async function startRecovery(app: AppContext, shot: Waypoint): Promise<vo
     return { trails: [trail, ...pauseOtherRecovery(trails, trail.id)] };
   });
 
-  const trail = findOwnTrail();
+  const trail = findTrailOfShot(app.stores.records.getState().trails, shot.id);
   if (!trail) return;
   app.stores.preferences.setState({ activeTrailId: trail.id });
   app.stores.sheet.getState().openSheet({ name: "flight", trailId: trail.id });
@@ -59,16 +58,13 @@ export async function shiftShotTime(
 
   await commitRecords(app, ({ waypoints, trails }) => {
     const shot = findById(waypoints, shotWaypointId);
+    const trail = findTrailOfShot(trails, shotWaypointId);
     const updatedAt = new Date(nowMs).toISOString();
     return {
       waypoints: shot ? [{ ...shot, createdAt: shiftTime(shot.createdAt), updatedAt }] : [],
-      trails: trails
-        .filter(isRecoveryTrail)
-        .filter(({ recovery }) => recovery.shotWaypointId === shotWaypointId)
-        .map((trail) => ({
-          ...trail,
-          recovery: { ...trail.recovery, shotAt: shiftTime(trail.recovery.shotAt) },
-        })),
+      trails: trail
+        ? [{ ...trail, recovery: { ...trail.recovery, shotAt: shiftTime(trail.recovery.shotAt) } }]
+        : [],
     };
   });
 }

@@ -48,7 +48,7 @@ test.each([
   [async () => ({ ...PAID, premium: false }), /ended on Nov 1\d, 2026/],
   [rejectRequest, /Couldn’t reach the store/],
 ])("Restore says what it found (%#)", async (restore, expectedMessage) => {
-  const { message } = await restorePurchases(await createTestApp({ billing: { restore } }));
+  const message = await restorePurchases(await createTestApp({ billing: { restore } }));
   expect(message).toMatch(expectedMessage);
 });
 

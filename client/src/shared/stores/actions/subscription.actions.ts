@@ -22,36 +22,26 @@ export async function refreshEntitlement({ services, stores }: AppContext): Prom
   if (entitlement && !isSuperseded) stores.subscription.setState({ entitlement });
 }
 
-/** Resolves to false when the user cancels, and rejects when the purchase fails. */
+/** Changes nothing when the user cancels, and rejects when the purchase fails. */
 export async function purchasePlan(
   app: AppContext,
   billing: Billing,
   planId: PlanId,
-): Promise<boolean> {
+): Promise<void> {
   const entitlement = await billing.purchase(planId);
   if (entitlement) app.stores.subscription.setState({ entitlement });
-  return app.isPremium();
 }
 
-export interface RestoreResult {
-  isRestored: boolean;
-  message: string;
-}
-
-export async function restorePurchases(app: AppContext): Promise<RestoreResult> {
+/** Resolves to a message that says what the store found. */
+export async function restorePurchases(app: AppContext): Promise<string> {
   const { billing } = app.services;
-  if (!billing) return { isRestored: false, message: "Plans aren’t available in this build." };
+  if (!billing) return "Plans aren’t available in this build.";
   const entitlement = await billing.restore().catch(() => null);
-  if (!entitlement) {
-    return { isRestored: false, message: "Couldn’t reach the store. Nothing has changed." };
-  }
+  if (!entitlement) return "Couldn’t reach the store. Nothing has changed.";
 
   app.stores.subscription.setState({ entitlement });
-  if (app.isPremium()) {
-    return { isRestored: true, message: `Restored your ${entitlement.plan} plan.` };
-  }
-  const message = entitlement.expiresAt
+  if (app.isPremium()) return `Restored your ${entitlement.plan} plan.`;
+  return entitlement.expiresAt
     ? `Your plan ended on ${formatDate(entitlement.expiresAt)}.`
     : "This store account has no plan to restore.";
-  return { isRestored: false, message };
 }

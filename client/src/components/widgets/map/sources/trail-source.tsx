@@ -1,5 +1,5 @@
 import type { Feature } from "geojson";
-import { useMemo, type ReactNode } from "react";
+import { useCallback, useMemo, type ReactNode } from "react";
 import { getDestination } from "@/shared/domain/geo/geodesy";
 import { createLines, createPoint } from "@/shared/domain/geo/shapes";
 import { findById } from "@/shared/domain/records/records";
@@ -85,9 +85,12 @@ export function TrailSource(): ReactNode {
     [focusedTrail, activeTrail, trails, waypoints],
   );
 
-  function handlePress([foundTrailId]: string[]): void {
-    if (foundTrailId) openSheet({ name: "found", trailId: foundTrailId });
-  }
+  const handlePress = useCallback(
+    ([foundTrailId]: string[]) => {
+      if (foundTrailId) openSheet({ name: "found", trailId: foundTrailId });
+    },
+    [openSheet],
+  );
 
   return <MapSource id="trails" features={features} layers={LAYERS} onPress={handlePress} />;
 }
